@@ -1,0 +1,29 @@
+const TOKENS_KEY = 'keychain';
+
+export function createFakeKeyValueStorage() {
+  const values = new Map();
+
+  return {
+    getItem: async key => values.get(key) ?? null,
+    async setItem(key, value) {
+      values.set(key, value);
+    },
+    async removeItem(key) {
+      values.delete(key);
+    },
+
+    getEntries: () => Object.fromEntries(values),
+  };
+}
+
+export function createFakeTokenStorage(storage = createFakeKeyValueStorage()) {
+  return {
+    readTokens: async () => JSON.parse(await storage.getItem(TOKENS_KEY)),
+    writeTokens: ({ accessToken, refreshToken }) =>
+      storage.setItem(
+        TOKENS_KEY,
+        JSON.stringify({ accessToken, refreshToken }),
+      ),
+    clearTokens: () => storage.removeItem(TOKENS_KEY),
+  };
+}

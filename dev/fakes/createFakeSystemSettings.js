@@ -1,0 +1,16 @@
+export function createFakeSystemSettings() {
+  const openedUrls = [];
+  let settingsOpenCount = 0;
+
+  return {
+    async openAppSettings() {
+      settingsOpenCount += 1;
+    },
+    async openUrl(url) {
+      openedUrls.push(url);
+    },
+
+    getSettingsOpenCount: () => settingsOpenCount,
+    getOpenedUrls: () => openedUrls,
+  };
+}
