@@ -1,21 +1,27 @@
 /** Like the system, it prompts only while the status is `undetermined`. */
-export function createFakePermission() {
-  let status = 'undetermined';
+export function createFakePermission({
+  initialStatus = 'undetermined',
+  onChange,
+} = {}) {
+  let status = initialStatus;
   let promptResult = 'granted';
+
+  function setPermissionStatus(nextStatus) {
+    status = nextStatus;
+    onChange?.(status);
+  }
 
   return {
     getPermissionStatus: async () => status,
     async requestPermission() {
       if (status === 'undetermined') {
-        status = promptResult;
+        setPermissionStatus(promptResult);
       }
 
       return status;
     },
 
-    setPermissionStatus(nextStatus) {
-      status = nextStatus;
-    },
+    setPermissionStatus,
     setPromptResult(nextPromptResult) {
       promptResult = nextPromptResult;
     },
