@@ -1,9 +1,11 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-// Android cannot read an AsyncStorage value over 2 MB. The limit counts JSON
+// Android cannot read an AsyncStorage value over 2 MB. The limits count JSON
 // characters: a Cyrillic letter or an escaped quote is stored as two bytes.
-export const MAX_RECENT_ENTRIES_LENGTH = 400_000;
+const MAX_RECENT_ENTRIES_LENGTH = 400_000;
 const MAX_RECENT_ENTRY_LENGTH = MAX_RECENT_ENTRIES_LENGTH / 2;
+// Enough for a list of 1,000 pharmacies.
+const MAX_PINNED_ENTRY_LENGTH = 700_000;
 
 // An entry is {cacheKey, endpointName, data}. Pinned and recent entries are two
 // slices, so that browsing neither evicts nor rewrites the pinned ones.
@@ -13,14 +15,15 @@ const pinnedReadsSlice = createSlice({
   name: 'pinnedReads',
   initialState: { entries: [] },
   reducers: {
-    pinnedReadStored: ({ entries }, { payload: entry }) => ({
-      entries: [
-        entry,
-        ...entries.filter(
-          ({ endpointName }) => endpointName !== entry.endpointName,
-        ),
-      ],
-    }),
+    pinnedReadStored(state, { payload: entry }) {
+      state.entries = state.entries.filter(
+        ({ endpointName }) => endpointName !== entry.endpointName,
+      );
+
+      if (JSON.stringify(entry).length <= MAX_PINNED_ENTRY_LENGTH) {
+        state.entries.push(entry);
+      }
+    },
   },
 });
 
