@@ -1,0 +1,20 @@
+/** Cartographic colors. Markers and overlays use the app's tokens. */
+export const palette = {
+  countryside: '#E6EEDB',
+  urbanArea: '#F3F0E9',
+  park: '#D0E7BE',
+  parkText: '#47703C',
+  water: '#A6D2F0',
+  waterText: '#2F618C',
+  landmark: '#F0DDD0',
+  landmarkOutline: '#D3A08C',
+  railway: '#CFCAC0',
+  highway: '#FCE5A8',
+  highwayCasing: '#EBCB82',
+  street: '#FFFFFF',
+  streetCasing: '#E0DACD',
+  streetText: '#6E685D',
+  districtText: '#77727F',
+  placeText: '#3A4256',
+  halo: 'rgba(255, 255, 255, 0.85)',
+};
