@@ -9,6 +9,7 @@ import {
 } from './openingHoursTokens.js';
 
 const MAX_TEXT_LENGTH = 1000;
+const MAX_USUAL_DAYS_OFF = 2;
 
 // A rule is `{weekdays, ranges}`. Null `weekdays` are the days that no other rule names.
 
@@ -142,8 +143,12 @@ function resolveWeekdays(rules) {
   }
 
   const openRules = rules.filter(isOpenRule);
-  if (openRules.length > 1 && openRules.some(rule => !rule.weekdays)) {
-    throw new OpeningHoursError('one of several time ranges names no days');
+  const hasImplicitDays = openRules.some(rule => !rule.weekdays);
+  if (
+    hasImplicitDays &&
+    (openRules.length > 1 || namedWeekdays.length > MAX_USUAL_DAYS_OFF)
+  ) {
+    throw new OpeningHoursError('ambiguous days for a time range');
   }
 
   return openRules.map(rule => ({

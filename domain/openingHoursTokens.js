@@ -40,6 +40,11 @@ const TOKEN_RULES = [
     `круглосуточн(?:о|ая|ый)|24 ?/ ?7|24${HOUR_UNIT}(?: в сутки)?`,
     () => ({ type: 'hours', ranges: [{ start: 0, end: MINUTES_PER_DAY }] }),
   ],
+  // Three or more hyphenated days («пн-ср-пт») are a list, not a range.
+  [
+    `(${WEEKDAY}(?:\\.? ?- ?${WEEKDAY}){2,})`,
+    text => createDaysToken(text.match(/[а-я]+/g).map(parseWeekday)),
+  ],
   [
     `(?:со? )?(${WEEKDAY})\\.? ?(?:-|по) ?(${WEEKDAY})`,
     (first, last) => createDaysToken(listWeekdayRange(first, last)),
@@ -102,6 +107,7 @@ function parseTimeRange(text) {
     .map((_, index) => ({
       start: parseTime(parts.slice(0, index).join('-')),
       end: parseTime(parts.slice(index).join('-')),
+      hasBareEndHour: /^([1-9]|1[0-2])$/.test(parts.slice(index).join('-')),
     }))
     .filter(
       ({ start, end }) => start < MINUTES_PER_DAY && end <= MINUTES_PER_DAY,
@@ -110,12 +116,10 @@ function parseTimeRange(text) {
     throw new OpeningHoursError(`invalid time range "${text}"`);
   }
 
-  const [{ start, end }] = candidates;
+  const [{ start, end, hasBareEndHour }] = candidates;
   // «С 9 до 6» may end at 18:00 as well as at 06:00.
   const mayUse12HourClock =
-    end <= start &&
-    start < end + 12 * 60 &&
-    /^([1-9]|1[0-2])$/.test(parts.at(-1));
+    end <= start && start < end + 12 * 60 && hasBareEndHour;
   if (candidates.length > 1 || mayUse12HourClock) {
     throw new OpeningHoursError(`ambiguous time range "${text}"`);
   }

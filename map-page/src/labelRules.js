@@ -17,9 +17,14 @@ const HALO = { stroke: palette.halo, width: 1.25, lineHeight: 1.25 };
 // The platforms of an interchange share a name, and get one label.
 const INTERCHANGE_RADIUS_PX = 120;
 
+const STATION_NAME_POSITIONS = [
+  { placements: [TextPlacements.E], offsetX: 8 },
+  { placements: [TextPlacements.W], offsetX: -8 },
+];
+
 // Wide margins thin the labels out when the map is zoomed out.
 const getLabelMargin = linear([
-  [11, 9],
+  [11, 14],
   [14, 2],
 ]);
 
@@ -37,14 +42,13 @@ function createPlaceRule(kind, style, zoomRange) {
 
 // OffsetTextSymbolizer tries only its first placement, so each side gets its own.
 function createStationNameSymbolizer() {
-  const symbolizers = [TextPlacements.E, TextPlacements.W].map(
-    placement =>
+  const symbolizers = STATION_NAME_POSITIONS.map(
+    position =>
       new OffsetTextSymbolizer({
         ...HALO,
         font: `700 11px ${FONT_FAMILY}`,
         fill: palette.placeText,
-        offsetX: 8,
-        placements: [placement],
+        ...position,
       }),
   );
 
