@@ -17,7 +17,7 @@ export const sizes = {
   button: 52,
   textField: 56,
   header: 60,
-  stepperWidth: 116,
+  stepperWidth: 132,
   iconSmall: 20,
   icon: 24,
 };

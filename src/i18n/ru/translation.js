@@ -5,9 +5,11 @@ import catalog from './catalog.json';
 import chat from './chat.json';
 import checkout from './checkout.json';
 import common from './common.json';
+import errors from './errors.json';
 import home from './home.json';
 import loyalty from './loyalty.json';
 import onboarding from './onboarding.json';
+import orderNotifications from './orderNotifications.json';
 import orders from './orders.json';
 import pharmacies from './pharmacies.json';
 import product from './product.json';
@@ -23,9 +25,11 @@ export default {
   chat,
   checkout,
   common,
+  errors,
   home,
   loyalty,
   onboarding,
+  orderNotifications,
   orders,
   pharmacies,
   product,

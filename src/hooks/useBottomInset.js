@@ -1,0 +1,11 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** Returns the bottom safe area inset, or 0 in a tab, where the tab bar covers it. */
+export default function useBottomInset() {
+  const insets = useSafeAreaInsets();
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+
+  return isInTab ? 0 : insets.bottom;
+}
