@@ -1,0 +1,78 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import Logo from '../../components/artwork/Logo';
+import PackDrawing from '../../components/artwork/PackDrawing';
+import LanguageSwitch from '../../components/form/LanguageSwitch';
+import { colors } from '../../styles/colors';
+import { radii, spacing } from '../../styles/layout';
+
+// The height that the rest of the screen needs; the artwork takes what remains.
+const RESERVED_HEIGHT = 600;
+const MIN_ARTWORK_HEIGHT = 104;
+const MAX_ARTWORK_HEIGHT = 248;
+
+export default function OnboardingHero() {
+  const { height: windowHeight } = useWindowDimensions();
+
+  const height = Math.min(
+    Math.max(windowHeight - RESERVED_HEIGHT, MIN_ARTWORK_HEIGHT),
+    MAX_ARTWORK_HEIGHT,
+  );
+  const packSize = height * 0.42;
+
+  return (
+    <View style={styles.hero}>
+      <LanguageSwitch style={styles.languageSwitch} />
+      <View style={[styles.artwork, { height, width: height * 1.8 }]}>
+        <View style={[styles.circle, styles.outerCircle]}>
+          <View style={[styles.circle, styles.innerCircle]}>
+            <Logo size={height * 0.59} />
+          </View>
+        </View>
+        <PackDrawing type="bottle" size={packSize} style={styles.bottle} />
+        <PackDrawing type="blister" size={packSize} style={styles.blister} />
+        <PackDrawing type="box" size={packSize} style={styles.box} />
+        <PackDrawing type="jar" size={packSize} style={styles.jar} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 1,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    borderBottomLeftRadius: radii.hero,
+    borderBottomRightRadius: radii.hero,
+    backgroundColor: colors.accentTint,
+  },
+  languageSwitch: { alignSelf: 'flex-end', marginRight: spacing.lg },
+  artwork: {
+    alignItems: 'center',
+    alignSelf: 'center',
+    maxWidth: '100%',
+    marginVertical: 'auto',
+  },
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    aspectRatio: 1,
+    borderRadius: radii.round,
+  },
+  outerCircle: { height: '100%', backgroundColor: colors.accentTintStrong },
+  innerCircle: { height: '72%', backgroundColor: colors.surface },
+  bottle: {
+    position: 'absolute',
+    top: '4%',
+    left: '3%',
+    transform: [{ rotate: '-10deg' }],
+  },
+  blister: {
+    position: 'absolute',
+    top: '7%',
+    right: '3%',
+    transform: [{ rotate: '22deg' }],
+  },
+  box: { position: 'absolute', bottom: '1%', left: '5%' },
+  jar: { position: 'absolute', right: '4%', bottom: '1%' },
+});

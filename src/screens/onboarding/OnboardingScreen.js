@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
+import AppText from '../../components/view/AppText';
+import Button from '../../components/view/Button';
+import { requestLocation } from '../../redux/slices/locationSlice';
+import { onboardingCompleted } from '../../redux/slices/settingsSlice';
+import { colors } from '../../styles/colors';
+import { sizes, spacing } from '../../styles/layout';
+import BenefitList from './BenefitList';
+import LocationRationale from './LocationRationale';
+import OnboardingHero from './OnboardingHero';
+
+export default function OnboardingScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const [isLocating, setIsLocating] = useState(false);
+
+  async function handleAllow() {
+    setIsLocating(true);
+    await dispatch(requestLocation());
+    dispatch(onboardingCompleted());
+  }
+
+  return (
+    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+      <View style={[styles.statusBarBackground, { height: insets.top }]} />
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <OnboardingHero />
+        <View style={styles.introduction}>
+          <AppText role="heading" variant="display" align="center">
+            {t('common.appName')}
+          </AppText>
+          <AppText variant="bodyLarge" color="textSecondary" align="center">
+            {t('onboarding.tagline')}
+          </AppText>
+        </View>
+        <BenefitList />
+      </ScrollView>
+      <View style={styles.footer}>
+        <LocationRationale />
+        <Button
+          label={t('onboarding.allow')}
+          isLoading={isLocating}
+          onPress={handleAllow}
+        />
+        <Button
+          variant="text"
+          label={t('onboarding.skip')}
+          style={styles.skipButton}
+          onPress={() => dispatch(onboardingCompleted())}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  statusBarBackground: { backgroundColor: colors.accentTint },
+  content: { flexGrow: 1, paddingBottom: spacing.md },
+  introduction: { padding: spacing.lg, paddingBottom: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  skipButton: { minHeight: sizes.touchTarget },
+});

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import Screen from '../../components/view/Screen';
+import ScreenHeader from '../../components/view/ScreenHeader';
+
+export default function PharmaciesScreen() {
+  const { t } = useTranslation();
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('common.tabs.pharmacies')}
+          hasBackButton={false}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import Screen from '../../components/view/Screen';
+import ScreenHeader from '../../components/view/ScreenHeader';
+
+export default function ProfileScreen() {
+  const { t } = useTranslation();
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('common.tabs.profile')} hasBackButton={false} />
+      }
+    />
+  );
+}
