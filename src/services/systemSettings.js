@@ -1,0 +1,6 @@
+import { Linking } from 'react-native';
+
+export const systemSettings = {
+  openAppSettings: () => Linking.openSettings(),
+  openUrl: url => Linking.openURL(url),
+};
