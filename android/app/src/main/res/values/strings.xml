@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Calendula</string>
+    <string name="app_name">Календула</string>
 </resources>

@@ -1,0 +1,4 @@
+<resources>
+    <color name="surface">#FFFFFF</color>
+    <color name="accent_text">#B05400</color>
+</resources>
