@@ -1,0 +1,26 @@
+import { createListSchema } from '@calendula/domain/schemas/common.js';
+import {
+  pharmacySchema,
+  serviceAreaSchema,
+} from '@calendula/domain/schemas/pharmacies.js';
+import { baseApi } from './baseApi';
+import { getListItems } from './pagination';
+
+export const pharmaciesApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getPharmacies: build.query({
+      query: () => ({
+        url: '/pharmacies',
+        schema: createListSchema(pharmacySchema),
+      }),
+      transformResponse: getListItems,
+      extraOptions: { storage: 'pinned' },
+    }),
+    getServiceArea: build.query({
+      query: () => ({ url: '/delivery/area', schema: serviceAreaSchema }),
+      extraOptions: { storage: 'pinned' },
+    }),
+  }),
+});
+
+export const { useGetPharmaciesQuery, useGetServiceAreaQuery } = pharmaciesApi;
