@@ -15,10 +15,25 @@ export function hasInsufficientStock(line) {
   return line.availableQty < line.qty;
 }
 
-export function countCoveredLines(lines) {
-  return lines.filter(line => !hasInsufficientStock(line)).length;
-}
-
 export function countPacks(lines) {
   return lines.reduce((packCount, line) => packCount + line.qty, 0);
+}
+
+/** Returns why a priced line cannot be ordered, or null. Without a `pharmacyId` stock is not checked. */
+export function findLineError(line, { type, pharmacyId }) {
+  const { productId, qty, availableQty } = line;
+
+  if (!line.active) {
+    return { code: 'PRODUCT_UNAVAILABLE', productId };
+  }
+  if (type === 'delivery' && line.rx) {
+    return { code: 'RX_NOT_DELIVERABLE', productId };
+  }
+  if (type === 'delivery' && line.pickupOnly) {
+    return { code: 'PICKUP_ONLY', productId };
+  }
+  if (pharmacyId && hasInsufficientStock(line)) {
+    return { code: 'INSUFFICIENT_STOCK', productId, qty, availableQty };
+  }
+  return null;
 }

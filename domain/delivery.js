@@ -1,5 +1,4 @@
-import { countCoveredLines } from './cartLines.js';
-import { calculateDistanceMeters } from './geo.js';
+import { calculateDistanceMeters, isInServiceArea } from './geo.js';
 import { MS_PER_HOUR } from './moscowTime.js';
 import { isClosedAt } from './openingHours.js';
 
@@ -39,7 +38,7 @@ export function listDeliverySlots(hub, now) {
  * Accepts any whole hour in the booking window, not only the listed slots:
  * the list shifts every hour, and an earlier choice must stay valid.
  */
-export function isDeliverySlotAvailable({ slotStart, hub, now }) {
+function isDeliverySlotAvailable({ slotStart, hub, now }) {
   const start = new Date(slotStart);
   const offsetHours =
     (start.getTime() - getEarliestSlotStartMs(now)) / MS_PER_HOUR;
@@ -52,14 +51,58 @@ export function isDeliverySlotAvailable({ slotStart, hub, now }) {
   );
 }
 
-/** Picks, of `{hub, lines}` candidates, the one that covers the most lines, then the nearest. */
-export function selectDeliveryHub(candidates, destination) {
-  const getDistanceMeters = ({ hub }) =>
-    destination ? calculateDistanceMeters(hub, destination) : 0;
+/** Picks the hub that covers the most lines of a cart, then the nearest to `address` if there is one. */
+export function selectDeliveryHub({ hubs, coverage, address }) {
+  const coveredLineCounts = new Map(
+    coverage.map(entry => [entry.pharmacyId, entry.coveredLineCount]),
+  );
 
-  return [...candidates].sort(
-    (left, right) =>
-      countCoveredLines(right.lines) - countCoveredLines(left.lines) ||
-      getDistanceMeters(left) - getDistanceMeters(right),
-  )[0];
+  const [best] = hubs
+    .map(hub => ({
+      hub,
+      coveredLineCount: coveredLineCounts.get(hub.id) ?? 0,
+      distanceMeters: address ? calculateDistanceMeters(hub, address) : 0,
+    }))
+    .sort(
+      (left, right) =>
+        right.coveredLineCount - left.coveredLineCount ||
+        left.distanceMeters - right.distanceMeters,
+    );
+  return best.hub;
+}
+
+/** Returns a `{code}` for each problem with a delivery's address and slot. */
+export function findDeliveryErrors({
+  address,
+  serviceArea,
+  slotStart,
+  hub,
+  now,
+}) {
+  const errors = [];
+
+  if (!address) {
+    errors.push({ code: 'ADDRESS_REQUIRED' });
+  } else if (!isInServiceArea(address, serviceArea)) {
+    errors.push({ code: 'ADDRESS_OUTSIDE_AREA' });
+  }
+
+  if (!slotStart) {
+    errors.push({ code: 'SLOT_REQUIRED' });
+  } else if (!isDeliverySlotAvailable({ slotStart, hub, now })) {
+    errors.push({ code: 'SLOT_UNAVAILABLE' });
+  }
+  return errors;
+}
+
+export function findDeliveryMinimumError(subtotalKopecks) {
+  const missingKopecks = DELIVERY_MIN_SUBTOTAL_KOPECKS - subtotalKopecks;
+
+  return missingKopecks > 0
+    ? {
+        code: 'DELIVERY_MINIMUM_NOT_MET',
+        minTotalKopecks: DELIVERY_MIN_SUBTOTAL_KOPECKS,
+        missingKopecks,
+      }
+    : null;
 }

@@ -6,6 +6,15 @@ export function calculateSubtotal(lines) {
   return lines.reduce((sum, line) => sum + line.priceKopecks * line.qty, 0);
 }
 
+/** Returns what promo prices and the tier discount took off the regular prices. */
+export function calculateSavings(lines) {
+  return lines.reduce(
+    (sum, line) =>
+      sum + (line.regularPriceKopecks - line.priceKopecks) * line.qty,
+    0,
+  );
+}
+
 /** `coupon` is a valid coupon or null. `requestedBonusSpend` is lowered to the cap. */
 export function calculateOrderTotals({
   subtotalKopecks,

@@ -106,3 +106,6 @@ export const errorResponseSchema = z.object({
     details: z.unknown(),
   }),
 });
+
+export const serialIdParamsSchema = z.object({ id: serialIdSchema });
+export const uuidParamsSchema = z.object({ id: uuidSchema });

@@ -16,4 +16,6 @@ export default {
   emptyCart: 'The cart is empty',
   tooManyLines: 'An order may hold up to 100 different products',
   consentRequired: 'We cannot take an order without your consent',
+  tooManyIntervals: 'A day may have up to 4 intervals',
+  overlappingIntervals: 'The intervals must not overlap',
 };

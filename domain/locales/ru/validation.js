@@ -16,4 +16,6 @@ export default {
   emptyCart: 'Корзина пуста',
   tooManyLines: 'В заказе может быть до 100 разных товаров',
   consentRequired: 'Без согласия мы не сможем оформить заказ',
+  tooManyIntervals: 'В дне может быть не больше 4 интервалов',
+  overlappingIntervals: 'Интервалы не должны пересекаться',
 };

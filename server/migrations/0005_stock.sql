@@ -1,0 +1,28 @@
+CREATE TABLE stock (
+  pharmacy_id integer NOT NULL REFERENCES pharmacies,
+  product_id integer NOT NULL REFERENCES products,
+  price_kopecks bigint NOT NULL CHECK (price_kopecks >= 0),
+  updated_at timestamptz NOT NULL,
+  qty integer NOT NULL CHECK (qty >= 0),
+  PRIMARY KEY (pharmacy_id, product_id) INCLUDE (qty, price_kopecks)
+);
+
+CREATE INDEX ON stock (product_id);
+
+-- Separate from stock, so that checkout never waits for an import's row locks.
+CREATE TABLE stock_reservations (
+  pharmacy_id integer NOT NULL,
+  product_id integer NOT NULL,
+  qty integer NOT NULL CHECK (qty >= 0),
+  PRIMARY KEY (pharmacy_id, product_id)
+);
+
+CREATE VIEW available_stock AS
+SELECT
+  stock.pharmacy_id,
+  stock.product_id,
+  greatest(stock.qty - coalesce(stock_reservations.qty, 0), 0) AS qty,
+  stock.price_kopecks,
+  stock.updated_at
+FROM stock
+LEFT JOIN stock_reservations USING (pharmacy_id, product_id);

@@ -1,0 +1,80 @@
+import { queryRow, queryRows } from '../../platform/database.js';
+
+export function findUser(client, userId) {
+  return queryRow(
+    client,
+    `SELECT users.id, email, name, phone, language,
+            favorite_pharmacy_id::text AS "favoritePharmacyId",
+            loyalty_cards.id AS "cardId",
+            personal_data_consent_at IS NOT NULL AS "personalDataConsent",
+            order_mail_enabled AS "orderMailEnabled",
+            bonus_mail_enabled AS "bonusMailEnabled",
+            users.created_at AS "createdAt"
+     FROM users
+     JOIN loyalty_cards ON loyalty_cards.user_id = users.id
+     WHERE users.id = $1`,
+    [userId],
+  );
+}
+
+/** Returns the id of the user with `email`, who is created if necessary. */
+export async function upsertUser(client, { email, language, now }) {
+  const { id } = await queryRow(
+    client,
+    `INSERT INTO users (email, language, created_at)
+     VALUES ($1, $2, $3)
+     ON CONFLICT (email) DO UPDATE SET language = users.language
+     RETURNING id`,
+    [email, language, now],
+  );
+
+  return id;
+}
+
+export async function lockUser(client, userId) {
+  await queryRows(
+    client,
+    'SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE',
+    [userId],
+  );
+}
+
+/** Changes only the fields that `changes` defines. */
+export async function updateUser(client, { userId, changes, now }) {
+  await queryRows(
+    client,
+    `UPDATE users
+     SET name = coalesce($2, name),
+         phone = coalesce($3, phone),
+         language = coalesce($4, language),
+         order_mail_enabled = coalesce($5, order_mail_enabled),
+         bonus_mail_enabled = coalesce($6, bonus_mail_enabled),
+         favorite_pharmacy_id = CASE WHEN $7 THEN $8 ELSE favorite_pharmacy_id END,
+         personal_data_consent_at = CASE $9::boolean
+           WHEN true THEN coalesce(personal_data_consent_at, $10)
+           WHEN false THEN NULL
+           ELSE personal_data_consent_at
+         END
+     WHERE id = $1`,
+    [
+      userId,
+      changes.name,
+      changes.phone,
+      changes.language,
+      changes.orderMailEnabled,
+      changes.bonusMailEnabled,
+      changes.favoritePharmacyId !== undefined,
+      changes.favoritePharmacyId,
+      changes.personalDataConsent,
+      now,
+    ],
+  );
+}
+
+export function findActivePharmacyId(client, pharmacyId) {
+  return queryRow(
+    client,
+    'SELECT id FROM pharmacies WHERE id = $1 AND active',
+    [pharmacyId],
+  );
+}

@@ -1,0 +1,69 @@
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { MS_PER_HOUR } from '@calendula/domain/moscowTime.js';
+import { queryRows } from './database.js';
+import { ApiError } from './errors.js';
+import { calculateSha256 } from './secrets.js';
+
+function createRateLimitError(limit, { msBeforeNext }) {
+  return new ApiError(
+    429,
+    'RATE_LIMITED',
+    `Rate limit ${limit.name} is exceeded`,
+    {
+      retryAfterSeconds: Math.ceil(msBeforeNext / 1000),
+    },
+  );
+}
+
+// Subjects are email and IP addresses, which the table must not hold.
+function createKey(subject) {
+  return calculateSha256(subject).toString('base64url');
+}
+
+/**
+ * Counts in PostgreSQL, so limits hold across processes. A limit is `{name, maxCount, windowSeconds}`.
+ * It takes a connection from the pool: do not call it inside a transaction.
+ */
+export function createRateLimiter(pool) {
+  function createStore({ name, maxCount, windowSeconds }) {
+    return new RateLimiterPostgres({
+      storeClient: pool,
+      storeType: 'pool',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: name,
+      points: maxCount,
+      duration: windowSeconds,
+    });
+  }
+
+  return {
+    /** Counts one attempt by `subject`, and throws a 429 past the limit. */
+    async countAttempt(limit, subject) {
+      try {
+        await createStore(limit).consume(createKey(subject));
+      } catch (rejection) {
+        throw rejection instanceof RateLimiterRes
+          ? createRateLimitError(limit, rejection)
+          : rejection;
+      }
+    },
+
+    /** Throws a 429 if `subject` has no attempt left; counts nothing. */
+    async assertAttemptsRemain(limit, subject) {
+      const state = await createStore(limit).get(createKey(subject));
+      if (state?.remainingPoints === 0) {
+        throw createRateLimitError(limit, state);
+      }
+    },
+  };
+}
+
+export const rateLimitPurgeJob = {
+  name: 'rateLimitPurge',
+  intervalMs: MS_PER_HOUR,
+  // The library stamps its rows with the system time, not the injected clock.
+  run: ({ pool }) =>
+    queryRows(pool, 'DELETE FROM rate_limits WHERE expire < $1', [Date.now()]),
+};
