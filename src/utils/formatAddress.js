@@ -8,7 +8,7 @@ export function formatAddress({ line, apartment }) {
 
   // Text such as «офис 5» already names the kind of unit.
   const unit = /^\d/.test(apartment)
-    ? i18n.t('pharmacies.addresses.apartment', { apartment })
+    ? i18n.t('addresses.apartment', { apartment })
     : apartment;
 
   return `${line}, ${unit}`;
