@@ -5,8 +5,8 @@ import {
   getOpeningState,
 } from '@calendula/domain/openingHours.js';
 import fc from 'fast-check';
+import { assertProperty } from '../support/assertProperty.js';
 
-const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 400 };
 const DAY_MINUTES = 1440;
 const DAY_COUNT = 56;
 // A Monday.
@@ -72,38 +72,32 @@ const pharmacyArbitrary = fc.record({
 });
 
 test('the state and its next change agree with a minute-by-minute reference', () => {
-  fc.assert(
-    fc.property(pharmacyArbitrary, minuteIndexArbitrary, (pharmacy, index) => {
-      const openMinutes = markOpenMinutes(pharmacy);
-      const isOpen = openMinutes[index] === 1;
-      const changeIndex = openMinutes.indexOf(isOpen ? 0 : 1, index);
-      const hasChange =
-        changeIndex !== -1 && (!isOpen || changeIndex - index <= DAY_MINUTES);
+  assertProperty(pharmacyArbitrary, minuteIndexArbitrary, (pharmacy, index) => {
+    const openMinutes = markOpenMinutes(pharmacy);
+    const isOpen = openMinutes[index] === 1;
+    const changeIndex = openMinutes.indexOf(isOpen ? 0 : 1, index);
+    const hasChange =
+      changeIndex !== -1 && (!isOpen || changeIndex - index <= DAY_MINUTES);
 
-      const state = getOpeningState(pharmacy, toInstant(index));
+    const state = getOpeningState(pharmacy, toInstant(index));
 
-      assert.equal(state.isOpen, isOpen);
-      assert.deepEqual(
-        state.changesAt,
-        hasChange ? toInstant(changeIndex) : null,
-      );
-    }),
-    PROPERTY_OPTIONS,
-  );
+    assert.equal(state.isOpen, isOpen);
+    assert.deepEqual(
+      state.changesAt,
+      hasChange ? toInstant(changeIndex) : null,
+    );
+  });
 });
 
 test('the last open time agrees with a minute-by-minute reference', () => {
-  fc.assert(
-    fc.property(pharmacyArbitrary, minuteIndexArbitrary, (pharmacy, index) => {
-      const lastOpenIndex = markOpenMinutes(pharmacy).lastIndexOf(1, index);
+  assertProperty(pharmacyArbitrary, minuteIndexArbitrary, (pharmacy, index) => {
+    const lastOpenIndex = markOpenMinutes(pharmacy).lastIndexOf(1, index);
 
-      assert.deepEqual(
-        getLastOpenTime(pharmacy, toInstant(index)),
-        lastOpenIndex === -1
-          ? null
-          : toInstant(Math.min(lastOpenIndex + 1, index)),
-      );
-    }),
-    PROPERTY_OPTIONS,
-  );
+    assert.deepEqual(
+      getLastOpenTime(pharmacy, toInstant(index)),
+      lastOpenIndex === -1
+        ? null
+        : toInstant(Math.min(lastOpenIndex + 1, index)),
+    );
+  });
 });

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import { parseOpeningHours } from '@calendula/domain/openingHoursText.js';
 import { pharmacySchema } from '@calendula/domain/schemas/pharmacies.js';
 import fc from 'fast-check';
+import { assertProperty } from '../support/assertProperty.js';
 
-const PROPERTY_OPTIONS = { seed: 20270111, numRuns: 300 };
 const DAY_NAMES = ['Пн', 'Вт', 'Ср', 'Чт', 'Пт', 'Сб', 'Вс'];
 
 /** Formats hours as `12345 08:00-20:00; 6 10:00-18:00`: the weekdays of each interval. */
@@ -130,27 +130,24 @@ test('reads back any week written day by day', () => {
     { selector: ({ weekday }) => weekday, minLength: 1 },
   );
 
-  fc.assert(
-    fc.property(
-      hoursArbitrary,
-      fc.constantFrom('; ', '. ', ', ', '\n', ' '),
-      fc.constantFrom(':', '.', '-'),
-      (hours, daySeparator, minuteSeparator) => {
-        const text = hours
-          .map(
-            ({ weekday, open, close }) =>
-              `${DAY_NAMES[weekday - 1]} ${open}-${close}`,
-          )
-          .join(daySeparator)
-          .replaceAll(':', minuteSeparator);
+  assertProperty(
+    hoursArbitrary,
+    fc.constantFrom('; ', '. ', ', ', '\n', ' '),
+    fc.constantFrom(':', '.', '-'),
+    (hours, daySeparator, minuteSeparator) => {
+      const text = hours
+        .map(
+          ({ weekday, open, close }) =>
+            `${DAY_NAMES[weekday - 1]} ${open}-${close}`,
+        )
+        .join(daySeparator)
+        .replaceAll(':', minuteSeparator);
 
-        assert.deepEqual(
-          parseOpeningHours(text).hours,
-          hours.toSorted((left, right) => left.weekday - right.weekday),
-        );
-      },
-    ),
-    PROPERTY_OPTIONS,
+      assert.deepEqual(
+        parseOpeningHours(text).hours,
+        hours.toSorted((left, right) => left.weekday - right.weekday),
+      );
+    },
   );
 });
 
@@ -161,15 +158,12 @@ test('returns valid hours or an error for any sequence of known words', () => {
     ),
   );
 
-  fc.assert(
-    fc.property(fc.array(wordArbitrary, { maxLength: 6 }), words => {
-      const { hours, error } = parseOpeningHours(words.join(' '));
+  assertProperty(fc.array(wordArbitrary, { maxLength: 6 }), words => {
+    const { hours, error } = parseOpeningHours(words.join(' '));
 
-      assert.equal(
-        pharmacySchema.shape.hours.safeParse(hours).success,
-        error === undefined,
-      );
-    }),
-    PROPERTY_OPTIONS,
-  );
+    assert.equal(
+      pharmacySchema.shape.hours.safeParse(hours).success,
+      error === undefined,
+    );
+  });
 });
