@@ -92,7 +92,11 @@ export function createPreviewConfig({
       outDir: outputDirectory,
       emptyOutDir: true,
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: { moduleTypes: MODULE_TYPES },
+      rolldownOptions: {
+        moduleTypes: MODULE_TYPES,
+        // The libraries' 'use client' directives have no effect in a client-only bundle.
+        checks: { moduleLevelDirective: false },
+      },
     },
     server: {
       host,

@@ -1,4 +1,5 @@
 import validation from '@calendula/domain/locales/ru/validation.js';
+import addresses from './addresses.json';
 import calendar from './calendar.json';
 import cart from './cart.json';
 import catalog from './catalog.json';
@@ -19,6 +20,7 @@ import scanner from './scanner.json';
 import signIn from './signIn.json';
 
 export default {
+  addresses,
   calendar,
   cart,
   catalog,

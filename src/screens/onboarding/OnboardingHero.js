@@ -1,37 +1,38 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Logo from '../../components/artwork/Logo';
 import PackDrawing from '../../components/artwork/PackDrawing';
 import LanguageSwitch from '../../components/form/LanguageSwitch';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/layout';
 
-// The height that the rest of the screen needs; the artwork takes what remains.
-const RESERVED_HEIGHT = 600;
-const MIN_ARTWORK_HEIGHT = 104;
-const MAX_ARTWORK_HEIGHT = 248;
+const ARTWORK_ASPECT_RATIO = 1.6;
 
+/** Fills the height that the rest of the screen leaves, and scales the artwork to fit. */
 export default function OnboardingHero() {
-  const { height: windowHeight } = useWindowDimensions();
+  const [bounds, setBounds] = useState({ width: 0, height: 0 });
 
-  const height = Math.min(
-    Math.max(windowHeight - RESERVED_HEIGHT, MIN_ARTWORK_HEIGHT),
-    MAX_ARTWORK_HEIGHT,
-  );
+  const height = Math.min(bounds.height, bounds.width / ARTWORK_ASPECT_RATIO);
   const packSize = height * 0.42;
 
   return (
     <View style={styles.hero}>
       <LanguageSwitch style={styles.languageSwitch} />
-      <View style={[styles.artwork, { height, width: height * 1.8 }]}>
-        <View style={[styles.circle, styles.outerCircle]}>
-          <View style={[styles.circle, styles.innerCircle]}>
-            <Logo size={height * 0.59} />
+      <View
+        style={styles.bounds}
+        onLayout={event => setBounds(event.nativeEvent.layout)}
+      >
+        <View style={[styles.artwork, { height }]}>
+          <View style={[styles.circle, styles.outerCircle]}>
+            <View style={[styles.circle, styles.innerCircle]}>
+              <Logo size={height * 0.59} />
+            </View>
           </View>
+          <PackDrawing type="bottle" size={packSize} style={styles.bottle} />
+          <PackDrawing type="blister" size={packSize} style={styles.blister} />
+          <PackDrawing type="box" size={packSize} style={styles.box} />
+          <PackDrawing type="jar" size={packSize} style={styles.jar} />
         </View>
-        <PackDrawing type="bottle" size={packSize} style={styles.bottle} />
-        <PackDrawing type="blister" size={packSize} style={styles.blister} />
-        <PackDrawing type="box" size={packSize} style={styles.box} />
-        <PackDrawing type="jar" size={packSize} style={styles.jar} />
       </View>
     </View>
   );
@@ -47,12 +48,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentTint,
   },
   languageSwitch: { alignSelf: 'flex-end', marginRight: spacing.lg },
-  artwork: {
+  bounds: {
+    flexGrow: 1,
     alignItems: 'center',
-    alignSelf: 'center',
-    maxWidth: '100%',
-    marginVertical: 'auto',
+    justifyContent: 'center',
+    minHeight: 104,
   },
+  artwork: { position: 'absolute', aspectRatio: ARTWORK_ASPECT_RATIO },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
