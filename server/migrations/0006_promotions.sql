@@ -9,7 +9,7 @@ CREATE TABLE promotions (
   user_id uuid REFERENCES users ON DELETE CASCADE
 );
 
-CREATE INDEX ON promotions (user_id);
+CREATE INDEX ON promotions (user_id, ends_on);
 
 CREATE TABLE promotion_products (
   promotion_id integer NOT NULL REFERENCES promotions ON DELETE CASCADE,

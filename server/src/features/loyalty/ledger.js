@@ -6,8 +6,8 @@ import { addDays, getMoscowDate } from '@calendula/domain/moscowTime.js';
 import { ApiError } from '../../platform/errors.js';
 import {
   addToPaidTotal,
+  creditLot,
   debitLots,
-  insertLot,
   insertTransaction,
   restoreLots,
 } from './ledgerQueries.js';
@@ -18,7 +18,7 @@ export async function creditBonuses(client, credit) {
   const expiresOn =
     credit.expiresOn ?? addDays(getMoscowDate(credit.now), BONUS_LIFETIME_DAYS);
 
-  await insertLot(client, { ...credit, expiresOn });
+  await creditLot(client, { ...credit, expiresOn });
   return insertTransaction(client, { ...credit, expiresOn });
 }
 
@@ -45,13 +45,17 @@ export async function debitBonuses(client, debit) {
   return transaction;
 }
 
-export async function spendBonuses(client, { cardId, amount, orderId, now }) {
+export async function spendBonuses(
+  client,
+  { cardId, amount, orderId, purchaseId, now },
+) {
   if (amount > 0) {
     await debitBonuses(client, {
       cardId,
       amount,
-      reason: 'payment',
+      type: 'payment',
       orderId,
+      purchaseId,
       now,
     });
   }
@@ -60,7 +64,7 @@ export async function spendBonuses(client, { cardId, amount, orderId, now }) {
 /** Counts a completed purchase towards the tier and credits its bonuses. */
 export async function accrueBonuses(
   client,
-  { cardId, paidKopecks, orderId, now },
+  { cardId, paidKopecks, orderId, purchaseId, now },
 ) {
   const amount = calculateBonusAccrual(paidKopecks);
 
@@ -69,8 +73,9 @@ export async function accrueBonuses(
     await creditBonuses(client, {
       cardId,
       amount,
-      reason: 'accrual',
+      type: 'accrual',
       orderId,
+      purchaseId,
       now,
     });
   }
@@ -84,7 +89,7 @@ export async function refundBonuses(client, { cardId, amount, orderId, now }) {
 
   const expiredAmount = amount - (await restoreLots(client, { orderId, now }));
   if (expiredAmount > 0) {
-    await insertLot(client, {
+    await creditLot(client, {
       cardId,
       amount: expiredAmount,
       expiresOn: addDays(getMoscowDate(now), 1),
@@ -93,7 +98,7 @@ export async function refundBonuses(client, { cardId, amount, orderId, now }) {
   await insertTransaction(client, {
     cardId,
     amount,
-    reason: 'refund',
+    type: 'refund',
     orderId,
     now,
   });

@@ -1,4 +1,8 @@
-import { getMoscowDate } from '@calendula/domain/moscowTime.js';
+import { sumBonusAmounts } from '@calendula/domain/bonuses.js';
+import {
+  getMoscowDate,
+  MOSCOW_UTC_OFFSET_MINUTES,
+} from '@calendula/domain/moscowTime.js';
 import { queryRow, queryRows } from '../../platform/database.js';
 
 export async function getBonusBalance(client, { cardId, now }) {
@@ -15,21 +19,45 @@ export async function getBonusBalance(client, { cardId, now }) {
 
 export function insertTransaction(
   client,
-  { cardId, amount, reason, orderId, expiresOn, now },
+  {
+    cardId,
+    amount,
+    type,
+    reason,
+    orderId,
+    purchaseId,
+    idempotencyKey,
+    expiresOn,
+    now,
+  },
 ) {
   return queryRow(
     client,
-    `INSERT INTO bonus_transactions (card_id, amount, reason, order_id, expires_on, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6)
+    `INSERT INTO bonus_transactions (
+       card_id, amount, type, reason, order_id, purchase_id, idempotency_key, expires_on, created_at
+     )
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
      RETURNING id::text`,
-    [cardId, amount, reason, orderId, expiresOn, now],
+    [
+      cardId,
+      amount,
+      type,
+      reason,
+      orderId,
+      purchaseId,
+      idempotencyKey,
+      expiresOn,
+      now,
+    ],
   );
 }
 
-export async function insertLot(client, { cardId, amount, expiresOn }) {
+export async function creditLot(client, { cardId, amount, expiresOn }) {
   await queryRows(
     client,
-    'INSERT INTO bonus_lots (card_id, remaining, expires_on) VALUES ($1, $2, $3)',
+    `INSERT INTO bonus_lots (card_id, remaining, expires_on)
+     VALUES ($1, $2, $3)
+     ON CONFLICT (card_id, expires_on) DO UPDATE SET remaining = bonus_lots.remaining + $2`,
     [cardId, amount, expiresOn],
   );
 }
@@ -59,7 +87,7 @@ export async function debitLots(
     [cardId, transactionId, amount, getMoscowDate(now)],
   );
 
-  return debits.reduce((sum, debit) => sum + debit.amount, 0);
+  return sumBonusAmounts(debits);
 }
 
 /** Returns an order's payment to those of its lots that have not expired, and returns that amount. */
@@ -81,6 +109,24 @@ export async function restoreLots(client, { orderId, now }) {
   );
 
   return amount;
+}
+
+/** Empties each expired lot with a transaction dated at the Moscow midnight when it expired. */
+export async function expireLots(client, { cardId, now }) {
+  await queryRows(
+    client,
+    `WITH expired AS (
+       SELECT id, remaining, expires_on
+       FROM bonus_lots
+       WHERE card_id = $1 AND remaining > 0 AND expires_on < $2
+     ), emptied AS (
+       UPDATE bonus_lots SET remaining = 0 WHERE id IN (SELECT id FROM expired)
+     )
+     INSERT INTO bonus_transactions (card_id, amount, type, created_at)
+     SELECT $1, -remaining, 'expiry', (expires_on + 1)::timestamp AT TIME ZONE make_interval(mins => $3)
+     FROM expired`,
+    [cardId, getMoscowDate(now), MOSCOW_UTC_OFFSET_MINUTES],
+  );
 }
 
 export async function addToPaidTotal(client, { cardId, paidKopecks }) {
