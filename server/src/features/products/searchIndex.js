@@ -1,0 +1,112 @@
+import { createAnalogueKey } from '@calendula/domain/analogues.js';
+import { formatPackSize } from '@calendula/domain/productLabels.js';
+import {
+  listIndexTerms,
+  listJoinedTerms,
+} from '@calendula/domain/search/terms.js';
+import {
+  createTextKey,
+  MAX_KEY_LENGTH,
+  splitWords,
+} from '@calendula/domain/search/words.js';
+import { calculateSha256 } from '../../platform/secrets.js';
+
+/** Increment it when the derived columns change: the next import then rewrites every row. */
+export const INDEX_VERSION = 1;
+
+/** A lexeme starts with its field's tag. Unlike a tsvector weight, a tag is stored in the GIN index. */
+export const FIELD_TAGS = {
+  name: 'N',
+  ingredient: 'I',
+  details: 'D',
+  barcode: 'B',
+};
+
+function memoize(compute) {
+  const results = new Map();
+
+  return function getResult(key, input = key) {
+    if (!results.has(key)) {
+      results.set(key, compute(input));
+    }
+    return results.get(key);
+  };
+}
+
+// Terms hold only letters, digits, `.` and `%`, so they need no quoting.
+function formatLexemes(tag, terms) {
+  return terms.map(term => tag + term).join(' ');
+}
+
+function indexText(tag, text) {
+  return formatLexemes(tag, listIndexTerms(text ?? ''));
+}
+
+function indexName(name) {
+  const words = splitWords(name);
+
+  return {
+    sortName: words.join(' ').slice(0, MAX_KEY_LENGTH),
+    nameKey: createTextKey(words),
+    lexemes: formatLexemes(FIELD_TAGS.name, [
+      ...listIndexTerms(name),
+      ...listJoinedTerms(words),
+    ]),
+  };
+}
+
+function indexPackSize(packSize) {
+  const [container] = /ампул\S*|шприц\S*|саше|пакетик/i.exec(packSize) ?? [];
+
+  return indexText(
+    FIELD_TAGS.details,
+    [container, formatPackSize(packSize)].join(' '),
+  );
+}
+
+function hashAnalogueKey(product) {
+  const key = createAnalogueKey(product);
+
+  return key && calculateSha256(key).toString('hex', 0, 16);
+}
+
+/**
+ * Returns a function that computes a product's derived columns.
+ * It caches by field value, since a catalog repeats each value many times.
+ */
+export function createProductIndexer(categoryPathsById) {
+  const getNameIndex = memoize(indexName);
+  const getIngredientLexemes = memoize(text =>
+    indexText(FIELD_TAGS.ingredient, text),
+  );
+  const getDetailLexemes = memoize(text => indexText(FIELD_TAGS.details, text));
+  const getCategoryLexemes = memoize(id =>
+    getDetailLexemes(categoryPathsById.get(id)?.join(' ')),
+  );
+  const getPackLexemes = memoize(indexPackSize);
+  const getAnalogueKey = memoize(hashAnalogueKey);
+
+  return function indexProduct(product) {
+    const { activeIngredient, form, dosage } = product;
+    const { sortName, nameKey, lexemes } = getNameIndex(product.name);
+
+    return {
+      sortName,
+      nameKey,
+      analogueKey: getAnalogueKey(
+        `${activeIngredient}\0${form}\0${dosage}`,
+        product,
+      ),
+      searchVector: [
+        lexemes,
+        getIngredientLexemes(activeIngredient),
+        getDetailLexemes(form),
+        getDetailLexemes(dosage),
+        getDetailLexemes(product.manufacturer),
+        getCategoryLexemes(product.categoryId),
+        getPackLexemes(product.packSize),
+        formatLexemes(FIELD_TAGS.barcode, product.barcodes),
+      ].join(' '),
+    };
+  };
+}
