@@ -54,7 +54,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: 104,
   },
-  artwork: { position: 'absolute', aspectRatio: ARTWORK_ASPECT_RATIO },
+  artwork: {
+    position: 'absolute',
+    alignItems: 'center',
+    aspectRatio: ARTWORK_ASPECT_RATIO,
+  },
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
