@@ -121,7 +121,7 @@ module.exports = {
       env: { node: true },
     },
     {
-      files: ['server/bin/**', 'dev/**', 'bench/**', 'test/faults/**'],
+      files: ['server/bin/**', 'dev/**', 'bench/**'],
       rules: { 'no-console': 'off' },
     },
     {

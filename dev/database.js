@@ -61,14 +61,18 @@ export async function ensureDatabase(databaseUrl, { locale } = {}) {
   await applyMigrations(databaseUrl);
 }
 
-export async function dropDatabase(databaseUrl) {
-  // WITH (FORCE) would fail on an autovacuum worker, which only a superuser may terminate.
+export async function terminateConnections(databaseUrl) {
   await queryMaintenanceDatabase(databaseUrl, () => ({
     text: `SELECT pg_terminate_backend(pid)
            FROM pg_stat_activity
            WHERE datname = $1 AND usename = current_user`,
     values: [getDatabaseName(databaseUrl)],
   }));
+}
+
+export async function dropDatabase(databaseUrl) {
+  // WITH (FORCE) would fail on an autovacuum worker, which only a superuser may terminate.
+  await terminateConnections(databaseUrl);
   await queryMaintenanceDatabase(
     databaseUrl,
     name => `DROP DATABASE IF EXISTS ${name}`,

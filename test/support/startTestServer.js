@@ -1,10 +1,6 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { createApiClient } from '../../dev/createApiClient.js';
 import { createManualClock } from '../../dev/createManualClock.js';
-import { createTemporaryDatabase, dropDatabase } from '../../dev/database.js';
-import { startMailbox } from '../../dev/startMailbox.js';
+import { createTemporaryEnvironment } from '../../dev/createTemporaryEnvironment.js';
 import { backgroundJobs } from '../../server/src/jobs.js';
 import { readConfig } from '../../server/src/platform/config.js';
 import { createLogger } from '../../server/src/platform/logger.js';
@@ -29,17 +25,11 @@ export async function startTestServer({
   variables,
   poolOptions = TEST_POOL_OPTIONS,
 } = {}) {
-  const databaseUrl = await createTemporaryDatabase({ locale });
-  const mailbox = await startMailbox();
-  const environment = {
-    DATABASE_URL: databaseUrl,
-    DATABASE_POOL_SIZE: '12',
-    SMTP_URL: mailbox.url,
-    MAIL_FROM: 'Calendula <mail@example.com>',
-    MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'calendula-media-')),
-    PORT: '0',
-    ...variables,
-  };
+  const { environment, mailbox, removeEnvironment } =
+    await createTemporaryEnvironment({
+      locale,
+      variables: { DATABASE_POOL_SIZE: '12', ...variables },
+    });
 
   const logLines = [];
   const logger = createLogger({
@@ -80,9 +70,7 @@ export async function startTestServer({
 
     async close() {
       await close();
-      await mailbox.close();
-      await dropDatabase(databaseUrl);
-      await rm(environment.MEDIA_DIRECTORY, { recursive: true });
+      await removeEnvironment();
     },
   };
 }

@@ -10,6 +10,7 @@ const trustProxySchema = textSchema
     value => value !== 'true',
     'must be a hop count or a list of addresses',
   )
+  .transform(value => (value === 'false' ? '0' : value))
   .transform(value => (/^\d+$/.test(value) ? Number(value) : value));
 
 const VARIABLES = {
