@@ -5,8 +5,7 @@ import { toPoint } from './viewport.js';
 
 const SERVICE_AREA_STYLE = {
   color: colors.accentText,
-  weight: 2,
-  dashArray: '6 5',
+  weight: 1.5,
   fillColor: colors.accent,
   fillOpacity: 0.1,
 };

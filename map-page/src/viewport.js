@@ -43,14 +43,13 @@ export function createViewport(map, onViewChange) {
     }
   }
 
-  function clearRequestedView() {
+  function releaseView() {
     requestedView = null;
+    focusPoint = null;
   }
 
   for (const type of ['pointerdown', 'click', 'wheel', 'keydown']) {
-    map
-      .getContainer()
-      .addEventListener(type, clearRequestedView, { capture: true });
+    map.getContainer().addEventListener(type, releaseView, { capture: true });
   }
 
   // A hidden page has no size, and would lose its position if it were laid out.
@@ -72,7 +71,7 @@ export function createViewport(map, onViewChange) {
     },
     setView({ center, zoom }) {
       requestedView = { center, zoom };
-      focusPoint = center;
+      focusPoint = null;
       applyLayout();
     },
     setFocusPoint(point) {
@@ -80,7 +79,7 @@ export function createViewport(map, onViewChange) {
       applyLayout();
     },
     changeZoom({ delta }) {
-      clearRequestedView();
+      releaseView();
       map.setZoomAround(getVisibleCenter(), map.getZoom() + delta);
     },
     moveTo,

@@ -3,21 +3,14 @@ import { useDispatch, useSelector } from 'react-redux';
 import useWrite from '../../hooks/useWrite';
 import { selectFavoritePharmacyId } from '../../redux/slices/sessionSlice';
 import { changeFavoritePharmacy } from '../../redux/thunks/sessionThunks';
-import { showToast } from '../../utils/showToast';
 import IconButton from '../view/IconButton';
 
 export default function FavoriteButton({ pharmacyId }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isFavorite = useSelector(selectFavoritePharmacyId) === pharmacyId;
-  const [setFavorite, { isPending }] = useWrite(
-    id => dispatch(changeFavoritePharmacy(id)),
-    {
-      onSuccess: (_, id) =>
-        showToast(
-          t(id ? 'pharmacies.favorite.added' : 'pharmacies.favorite.removed'),
-        ),
-    },
+  const [setFavorite, { isPending }] = useWrite(id =>
+    dispatch(changeFavoritePharmacy(id)),
   );
 
   return (
