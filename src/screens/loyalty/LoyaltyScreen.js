@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import Screen from '../../components/view/Screen';
 import ScreenHeader from '../../components/view/ScreenHeader';
+import CardholderOnly from './CardholderOnly';
+import CardOverview from './CardOverview';
 
 export default function LoyaltyScreen() {
   const { t } = useTranslation();
@@ -10,6 +12,10 @@ export default function LoyaltyScreen() {
       header={
         <ScreenHeader title={t('common.tabs.loyalty')} hasBackButton={false} />
       }
-    />
+    >
+      <CardholderOnly>
+        <CardOverview />
+      </CardholderOnly>
+    </Screen>
   );
 }

@@ -1,0 +1,30 @@
+import QueryState from '../../components/view/QueryState';
+import ScreenScrollView from '../../components/view/ScreenScrollView';
+import CouponSection from './CouponSection';
+import ExpiringBonuses from './ExpiringBonuses';
+import LoyaltyCard from './LoyaltyCard';
+import LoyaltySkeleton from './LoyaltySkeleton';
+import ProgramRulesRow from './ProgramRulesRow';
+import RecentTransactions from './RecentTransactions';
+import TierProgress from './TierProgress';
+import useCardOverview from './useCardOverview';
+
+export default function CardOverview() {
+  const { cardQuery, couponsQuery, transactionsQuery, refreshOverview } =
+    useCardOverview();
+
+  return (
+    <QueryState query={cardQuery} skeleton={<LoyaltySkeleton />}>
+      {card => (
+        <ScreenScrollView onRefresh={refreshOverview}>
+          <LoyaltyCard card={card} />
+          <ExpiringBonuses expiringBonuses={card.expiringBonuses} />
+          <TierProgress paidTotalKopecks={card.paidTotalKopecks} />
+          <CouponSection query={couponsQuery} />
+          <RecentTransactions query={transactionsQuery} />
+          <ProgramRulesRow />
+        </ScreenScrollView>
+      )}
+    </QueryState>
+  );
+}
