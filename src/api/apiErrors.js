@@ -1,4 +1,4 @@
-import i18n from '../i18n/i18n';
+import i18n from '../i18n';
 
 /** Creates an error that the server did not describe. `code` is a key of errors.json. */
 export function createClientError(

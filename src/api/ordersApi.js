@@ -4,14 +4,14 @@ import { orderSchema } from '@calendula/domain/schemas/orders.js';
 import { baseApi } from './baseApi';
 import { CURSOR_PAGINATION, getListItems } from './pagination';
 
-/** What a new order or a status change makes stale. */
-export const ORDER_CHANGE_TAGS = [
+// What a new order or a status change makes stale: the customer's own data, and stock.
+export const ORDER_ACCOUNT_TAGS = [
   'Orders',
   'LoyaltyCard',
   'BonusTransactions',
   'Coupons',
-  'Stock',
 ];
+export const ORDER_CHANGE_TAGS = [...ORDER_ACCOUNT_TAGS, 'Stock'];
 
 const orderPageSchema = createPageSchema(orderSchema);
 

@@ -1,7 +1,6 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isRetryableError } from '../api/apiErrors';
-import { showToast } from '../utils/showToast';
+import { showErrorToast } from '../utils/showErrorToast';
 
 /**
  * Runs a write and shows its error in a toast, with Retry unless the server rejected it.
@@ -10,22 +9,22 @@ import { showToast } from '../utils/showToast';
  * true if it has shown the error itself. A call made while another is pending is ignored.
  */
 export default function useWrite(sendWrite, { onSuccess, onError } = {}) {
-  const { t } = useTranslation();
   const [isPending, setIsPending] = useState(false);
   // A second tap can arrive before the render that disables the button.
   const isPendingRef = useRef(false);
 
   function showError(error, args) {
-    const retryAction = {
-      label: t('common.retry'),
-      onPress: () => runWrite(...args),
-    };
+    // Sign-out aborts or discards the previous account's writes.
+    const isDiscarded =
+      error.name === 'AbortError' || error.code === 'SESSION_CHANGED';
+    if (isDiscarded || onError?.(error)) {
+      return;
+    }
 
-    showToast({
-      type: 'error',
-      message: error.message,
-      action: isRetryableError(error) ? retryAction : undefined,
-    });
+    showErrorToast(
+      error,
+      isRetryableError(error) ? () => runWrite(...args) : undefined,
+    );
   }
 
   async function runWrite(...args) {
@@ -39,14 +38,10 @@ export default function useWrite(sendWrite, { onSuccess, onError } = {}) {
     isPendingRef.current = false;
     setIsPending(false);
 
-    if (!error) {
-      onSuccess?.(data, ...args);
-    } else if (
-      error.code !== 'SESSION_CHANGED' &&
-      error.name !== 'AbortError' &&
-      !onError?.(error)
-    ) {
+    if (error) {
       showError(error, args);
+    } else {
+      onSuccess?.(data, ...args);
     }
   }
 

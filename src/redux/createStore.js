@@ -1,10 +1,10 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { PERSIST, FLUSH, REHYDRATE, persistStore } from 'redux-persist';
+import { createClientError } from '../api/apiErrors';
 import { baseApi } from '../api/baseApi';
 import { createApiClient } from '../api/client/createApiClient';
 import { createTokenStore } from '../api/client/createTokenStore';
-import i18n from '../i18n/i18n';
-import { showToast } from '../utils/showToast';
+import { showErrorToast } from '../utils/showErrorToast';
 import { createRootReducer } from './createRootReducer';
 import { appStarted } from './lifecycleActions';
 import { startListeners } from './listeners/startListeners';
@@ -23,7 +23,7 @@ const STATE_CHECK_OPTIONS = {
 };
 
 function showStorageError() {
-  showToast({ type: 'error', message: i18n.t('errors.STORAGE_ERROR') });
+  showErrorToast(createClientError('STORAGE_ERROR'));
 }
 
 /**

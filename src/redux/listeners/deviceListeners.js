@@ -1,8 +1,32 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import i18n from '../../i18n/i18n';
+import i18n from '../../i18n';
 import { appForegrounded, appStarted } from '../lifecycleActions';
 import { refreshLocation } from '../slices/locationSlice';
+import { routeRequested } from '../slices/navigationSlice';
 import { languageChanged, selectLanguage } from '../slices/settingsSlice';
+
+function getNotificationRoute({ data: { orderId } }) {
+  return orderId
+    ? { name: 'OrderDetail', params: { orderId } }
+    : { name: 'Calendar' };
+}
+
+function subscribeToDevice(
+  _,
+  { dispatch, extra: { appState, notifications } },
+) {
+  appState.subscribe(isActive => {
+    if (isActive) {
+      dispatch(appForegrounded());
+    }
+  });
+
+  notifications.subscribe(
+    ({ notification }) =>
+      dispatch(routeRequested(getNotificationRoute(notification))),
+    ['press'],
+  );
+}
 
 export function startDeviceListeners(startListening) {
   startListening({
@@ -11,16 +35,7 @@ export function startDeviceListeners(startListening) {
       i18n.changeLanguage(selectLanguage(getState())),
   });
 
-  startListening({
-    actionCreator: appStarted,
-    effect: (_, { dispatch, extra }) => {
-      extra.appState.subscribe(isActive => {
-        if (isActive) {
-          dispatch(appForegrounded());
-        }
-      });
-    },
-  });
+  startListening({ actionCreator: appStarted, effect: subscribeToDevice });
 
   startListening({
     matcher: isAnyOf(appStarted, appForegrounded),

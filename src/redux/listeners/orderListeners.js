@@ -1,8 +1,12 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query/react';
-import { ORDER_CHANGE_TAGS, ordersApi } from '../../api/ordersApi';
+import {
+  ORDER_ACCOUNT_TAGS,
+  ORDER_CHANGE_TAGS,
+  ordersApi,
+} from '../../api/ordersApi';
 import { getPageItems } from '../../api/pagination';
-import i18n from '../../i18n/i18n';
+import i18n from '../../i18n';
 import { appStarted, socketConnected } from '../lifecycleActions';
 import { recentReadStored, selectStoredReads } from '../slices/readCacheSlice';
 import { selectIsSignedIn, signedIn } from '../slices/sessionSlice';
@@ -11,6 +15,7 @@ import { showStoredData } from './readCacheListeners';
 
 const { getActiveOrders, getOrder, createOrder, cancelOrder } =
   ordersApi.endpoints;
+const { invalidateTags } = ordersApi.util;
 
 const ORDER_EXTRACTORS = {
   getActiveOrders: orders => orders,
@@ -52,12 +57,8 @@ function createStatusNotification({ number, status }) {
   };
 }
 
-function invalidateOrders() {
-  return ordersApi.util.invalidateTags(ORDER_CHANGE_TAGS);
-}
-
 function subscribeToPush(_, { dispatch, getState, extra: { push } }) {
-  push.onMessage(() => dispatch(invalidateOrders()));
+  push.onMessage(() => dispatch(invalidateTags(ORDER_CHANGE_TAGS)));
   push.register({
     createNotification: event =>
       selectAreOrderNotificationsEnabled(getState())
@@ -88,6 +89,6 @@ export function startOrderListeners(startListening) {
   // The server does not replay the events that were sent while the socket was closed.
   startListening({
     actionCreator: socketConnected,
-    effect: (_, { dispatch }) => dispatch(invalidateOrders()),
+    effect: (_, { dispatch }) => dispatch(invalidateTags(ORDER_ACCOUNT_TAGS)),
   });
 }

@@ -18,7 +18,7 @@ const SNAPSHOT_FIELDS = [
   'images',
   'priceKopecks',
   'promoPriceKopecks',
-  'regularPriceKopecks',
+  'finalPriceKopecks',
 ];
 
 const initialState = {

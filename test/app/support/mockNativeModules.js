@@ -1,0 +1,20 @@
+/* eslint-env jest */
+import '@shopify/flash-list/jestSetup';
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The stack navigator and react-native-modal use the deprecated InteractionManager.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const warnOnce = jest.requireActual(
+    'react-native/Libraries/Utilities/warnOnce',
+  ).default;
+
+  return {
+    default: (key, message) =>
+      key !== 'interaction-manager-deprecated' && warnOnce(key, message),
+  };
+});
