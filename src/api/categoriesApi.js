@@ -1,0 +1,18 @@
+import { createListSchema } from '@calendula/domain/schemas/common.js';
+import { categorySchema } from '@calendula/domain/schemas/products.js';
+import { baseApi } from './baseApi';
+import { getListItems } from './pagination';
+
+const categoryListSchema = createListSchema(categorySchema);
+
+const categoriesApi = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getCategories: build.query({
+      query: () => ({ url: '/categories', schema: categoryListSchema }),
+      transformResponse: getListItems,
+      extraOptions: { storage: 'pinned' },
+    }),
+  }),
+});
+
+export const { useGetCategoriesQuery } = categoriesApi;

@@ -1,0 +1,87 @@
+import {
+  formatManufacturer,
+  formatProductDetails,
+} from '@calendula/domain/productLabels.js';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { spacing } from '../../styles/layout';
+import AppText from '../view/AppText';
+import Badge from '../view/Badge';
+import Card from '../view/Card';
+import AddToCartButton from './AddToCartButton';
+import AvailabilityBadge from './AvailabilityBadge';
+import DiscountBadge from './DiscountBadge';
+import Price from './Price';
+import ProductImage from './ProductImage';
+import ProductLink from './ProductLink';
+
+const IMAGE_SIZE = 88;
+const MIN_WINDOW_WIDTH_FOR_INDENT = 375;
+
+function ProductRow({ product, pharmacyId, onOpen }) {
+  const { t } = useTranslation();
+  const { width: windowWidth } = useWindowDimensions();
+  const details = formatProductDetails(product);
+  const manufacturer = formatManufacturer(product.manufacturer);
+
+  return (
+    <Card style={styles.card}>
+      <ProductLink
+        product={product}
+        pharmacyId={pharmacyId}
+        style={styles.summary}
+        onOpen={onOpen}
+      >
+        <ProductImage product={product} size={IMAGE_SIZE} />
+        <View style={styles.texts}>
+          <AppText variant="subtitle" numberOfLines={2}>
+            {product.name}
+          </AppText>
+          {Boolean(details) && <AppText>{details}</AppText>}
+          {Boolean(manufacturer) && (
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+              {manufacturer}
+            </AppText>
+          )}
+          <View style={styles.badges}>
+            {product.rx && <Badge label={t('product.rx')} tone="info" />}
+            <AvailabilityBadge product={product} pharmacyId={pharmacyId} />
+          </View>
+        </View>
+        <DiscountBadge product={product} style={styles.discount} />
+      </ProductLink>
+      <View style={styles.priceRow}>
+        {windowWidth >= MIN_WINDOW_WIDTH_FOR_INDENT && (
+          <View style={styles.indent} />
+        )}
+        <Price
+          priceKopecks={product.finalPriceKopecks}
+          oldPriceKopecks={product.priceKopecks}
+          style={styles.price}
+        />
+        <AddToCartButton product={product} style={styles.button} />
+      </View>
+    </Card>
+  );
+}
+
+export default memo(ProductRow);
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingHorizontal: spacing.md },
+  summary: { flexDirection: 'row', gap: spacing.md },
+  texts: { flex: 1, gap: spacing.xxs },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: spacing.xxs,
+  },
+  discount: { position: 'absolute', top: -spacing.xs, left: -spacing.xs },
+  priceRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  // Aligns the price with the name, and yields its width to a long price.
+  indent: { flexGrow: 1, maxWidth: IMAGE_SIZE + spacing.md },
+  price: { marginRight: spacing.sm },
+  button: { marginLeft: 'auto' },
+});
