@@ -1,7 +1,16 @@
 import { isMissingValue } from './productValues.js';
 
-const COATING_PATTERN = /,? покрыт\S+( пл[её]ночной)? оболочкой/;
-const PREPARATION_PATTERN = /(для приготовления \S+ )*для приготовления/;
+const FORM_ABBREVIATIONS = [
+  [/,? покрыт\S+( пл[её]ночной)? оболочкой/, ''],
+  [
+    /,? покрытые кишечнорастворимой( пл[её]ночной)? оболочкой/,
+    ' кишечнорастворимые',
+  ],
+  [/(для приготовления \S+ )*для приготовления/, 'для'],
+  ['внутривенного', 'в/в'],
+  ['внутримышечного', 'в/м'],
+  ['подкожного', 'п/к'],
+];
 const PACK_PATTERN = /^(?:(\d+) [xх×] )?.+ по (\d+(?:[.,]\d+)?)\s*(\D*|м3)$/i;
 const PACK_UNIT_LABELS = new Map([
   ['', 'шт.'],
@@ -92,14 +101,22 @@ export function formatManufacturer(manufacturer) {
     : name;
 }
 
+function abbreviateForm(form) {
+  return FORM_ABBREVIATIONS.reduce(
+    (text, [pattern, abbreviation]) => text.replace(pattern, abbreviation),
+    formatForm(form) ?? '',
+  );
+}
+
 /** Returns the line under a product's name, such as `Таблетки 400 мг, 12 шт.` */
 export function formatProductDetails({ form, dosage, packSize }) {
-  const shortForm = formatForm(form)
-    ?.replace(COATING_PATTERN, '')
-    .replace(PREPARATION_PATTERN, 'для');
-  const formWithDosage = [shortForm, formatDosage(dosage)]
+  const dosageLabel = formatDosage(dosage);
+  const packLabel = formatPackSize(packSize);
+  const formWithDosage = [abbreviateForm(form), dosageLabel]
     .filter(Boolean)
     .join(' ');
 
-  return [formWithDosage, formatPackSize(packSize)].filter(Boolean).join(', ');
+  return [formWithDosage, packLabel !== dosageLabel && packLabel]
+    .filter(Boolean)
+    .join(', ');
 }

@@ -4,6 +4,10 @@ export const MAX_KEY_LENGTH = 200;
 const LATIN_HOMOGLYPHS = 'abcehkmoptxy';
 const CYRILLIC_HOMOGLYPHS = 'авсенкмортху';
 const HOMOGLYPH_PATTERN = new RegExp(`[${LATIN_HOMOGLYPHS}]`, 'g');
+// A letter that stands alone is written either way: `B6` and `Б6`, `D3` and `Д3`.
+const LETTER_SPELLINGS = new Map(
+  Object.entries({ б: 'в', d: 'д', l: 'л', n: 'н' }),
+);
 const WORD_PATTERN = /\d{1,20}(?:\.\d{1,20})?|\p{L}{1,60}|%/gu;
 
 /** Replaces Latin letters with the Cyrillic ones that they resemble in either case. */
@@ -41,7 +45,9 @@ export function splitWords(text) {
   return (normalizeText(text).match(WORD_PATTERN) ?? []).map(normalizeWord);
 }
 
-/** Returns a key that is equal for texts that differ only in spacing or homoglyphs. */
+/** Returns a key that is equal for texts that differ only in spacing, homoglyphs or a letter's alphabet. */
 export function createTextKey(words) {
-  return foldHomoglyphs(words.join('')).slice(0, MAX_KEY_LENGTH);
+  const text = words.map(word => LETTER_SPELLINGS.get(word) ?? word).join('');
+
+  return foldHomoglyphs(text).slice(0, MAX_KEY_LENGTH);
 }

@@ -35,6 +35,16 @@ export async function lockCatalog(client) {
   await client.query(`SELECT pg_advisory_xact_lock(${CATALOG_LOCK_KEY_SQL})`);
 }
 
+/** Returns false if an import is running. It would overwrite a change made after it read the row. */
+export async function tryLockCatalogShared(client) {
+  const { isLocked } = await queryRow(
+    client,
+    `SELECT pg_try_advisory_xact_lock_shared(${CATALOG_LOCK_KEY_SQL}) AS "isLocked"`,
+  );
+
+  return isLocked;
+}
+
 export async function listStoredProducts(client, skus) {
   const { rows } = await client.query(
     `SELECT ${STORED_COLUMNS.map(([field, column]) => `${column} AS "${field}"`)}
@@ -102,10 +112,10 @@ export async function optimizeSearchIndexes(client) {
   );
 }
 
-export async function findProductImages(client, productId) {
+export async function lockProductImages(client, productId) {
   const product = await queryRow(
     client,
-    'SELECT images FROM products WHERE id = $1 AND active',
+    'SELECT images FROM products WHERE id = $1 AND active FOR NO KEY UPDATE',
     [productId],
   );
 

@@ -1,6 +1,7 @@
 import { createAnalogueKey } from '@calendula/domain/analogues.js';
 import { formatPackSize } from '@calendula/domain/productLabels.js';
 import {
+  groupTerms,
   listIndexTerms,
   listJoinedTerms,
 } from '@calendula/domain/search/terms.js';
@@ -57,10 +58,14 @@ function indexName(name) {
 
 function indexPackSize(packSize) {
   const [container] = /ампул\S*|шприц\S*|саше|пакетик/i.exec(packSize) ?? [];
+  const words = splitWords([container, formatPackSize(packSize)].join(' '));
 
-  return indexText(
+  // Only with its unit, or `амлодипин 10` would find 5 mg tablets in packs of 10.
+  return formatLexemes(
     FIELD_TAGS.details,
-    [container, formatPackSize(packSize)].join(' '),
+    groupTerms(words)
+      .map(term => term.text)
+      .filter(text => !/^[\d.]+$/.test(text)),
   );
 }
 

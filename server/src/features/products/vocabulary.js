@@ -1,3 +1,4 @@
+import { COLLOQUIAL_WORDS } from '@calendula/domain/search/colloquialNames.js';
 import {
   createLetterMask,
   createPhoneticKey,
@@ -23,7 +24,7 @@ async function listSourceTexts(client) {
 }
 
 function countPhrases(sourceTexts) {
-  const productCounts = new Map();
+  const productCounts = new Map(COLLOQUIAL_WORDS.map(word => [word, 0]));
 
   for (const { text, isName, productCount } of sourceTexts) {
     const words = splitWords(text);
