@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
+import { selectNavigatorKey } from '../redux/slices/navigationSlice';
 import { selectIsOnboarded } from '../redux/slices/settingsSlice';
 import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
 import { colors } from '../styles/colors';
@@ -26,6 +27,7 @@ export default function AppNavigator({ navigationRef }) {
   const defaultRef = useNavigationContainerRef();
   const containerRef = navigationRef ?? defaultRef;
   const isOnboarded = useSelector(selectIsOnboarded);
+  const navigatorKey = useSelector(selectNavigatorKey);
   const isMotionReduced = useReducedMotion();
   const [isReady, setIsReady] = useState(false);
 
@@ -33,6 +35,7 @@ export default function AppNavigator({ navigationRef }) {
 
   return (
     <NavigationContainer
+      key={navigatorKey}
       ref={containerRef}
       theme={theme}
       documentTitle={{ enabled: false }}

@@ -15,18 +15,21 @@ import recentSearchesReducer from './slices/recentSearchesSlice';
 import sessionReducer, { signedOut } from './slices/sessionSlice';
 import settingsReducer from './slices/settingsSlice';
 
+// Each write serializes the whole slice, which is too slow to follow every search request.
+const RECENT_READS_WRITE_INTERVAL_MS = 1000;
+
 // Each of these slices is stored under its own key, so a corrupt value loses only
 // itself. A value of another version is discarded: raise the version when a slice's
 // shape changes, and those of the reads when a response schema does.
-const STORED_SLICE_VERSIONS = {
-  settings: 1,
-  session: 1,
-  cart: 1,
-  recentSearches: 1,
-  courses: 1,
-  chat: 1,
-  pinnedReads: 1,
-  recentReads: 1,
+const STORED_SLICES = {
+  settings: { version: 1 },
+  session: { version: 1 },
+  cart: { version: 1 },
+  recentSearches: { version: 1 },
+  courses: { version: 1 },
+  chat: { version: 1 },
+  pinnedReads: { version: 1 },
+  recentReads: { version: 1, throttle: RECENT_READS_WRITE_INTERVAL_MS },
 };
 
 function resetOnSignOut(reducer) {
@@ -40,7 +43,7 @@ const REDUCERS = {
   session: sessionReducer,
   network: networkReducer,
   location: locationReducer,
-  navigation: resetOnSignOut(navigationReducer),
+  navigation: navigationReducer,
   cart: resetOnSignOut(cartReducer),
   recentSearches: resetOnSignOut(recentSearchesReducer),
   courses: resetOnSignOut(coursesReducer),
@@ -54,21 +57,19 @@ async function discardOtherVersion(storedState, version) {
 }
 
 export function createRootReducer(storage, onStorageError) {
-  const storedReducers = Object.entries(STORED_SLICE_VERSIONS).map(
-    ([key, version]) => {
-      const config = {
-        key,
-        version,
-        storage,
-        migrate: discardOtherVersion,
-        writeFailHandler: onStorageError,
-        // After the default timeout, a slow read would be overwritten with the initial state.
-        timeout: 0,
-      };
+  const storedReducers = Object.entries(STORED_SLICES).map(([key, options]) => {
+    const config = {
+      key,
+      ...options,
+      storage,
+      migrate: discardOtherVersion,
+      writeFailHandler: onStorageError,
+      // After the default timeout, a slow read would be overwritten with the initial state.
+      timeout: 0,
+    };
 
-      return [key, persistReducer(config, REDUCERS[key])];
-    },
-  );
+    return [key, persistReducer(config, REDUCERS[key])];
+  });
 
   return combineReducers({
     ...REDUCERS,
