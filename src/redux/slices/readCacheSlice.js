@@ -47,12 +47,14 @@ const recentReadsSlice = createSlice({
   reducers: {
     recentReadStored(state, { payload: entry }) {
       const jsonLength = JSON.stringify(entry).length;
-      const otherEntries = omitEntry(state.entries, entry.cacheKey);
 
-      state.entries =
-        jsonLength > MAX_RECENT_ENTRY_LENGTH
-          ? otherEntries
-          : evictOldestEntries([{ ...entry, jsonLength }, ...otherEntries]);
+      // A list that has grown past the limit keeps the pages that were stored before.
+      if (jsonLength <= MAX_RECENT_ENTRY_LENGTH) {
+        state.entries = evictOldestEntries([
+          { ...entry, jsonLength },
+          ...omitEntry(state.entries, entry.cacheKey),
+        ]);
+      }
     },
     recentReadUsed({ entries }, { payload: cacheKey }) {
       const index = entries.findIndex(entry => entry.cacheKey === cacheKey);
