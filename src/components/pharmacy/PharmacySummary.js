@@ -30,7 +30,12 @@ export default function PharmacySummary({ pharmacy, stock, style }) {
           )}
         </View>
         {stock?.qty > 0 && (
-          <Price priceKopecks={stock.priceKopecks} variant="subtitle" />
+          <Price
+            isInline
+            priceKopecks={stock.finalPriceKopecks}
+            oldPriceKopecks={stock.priceKopecks}
+            variant="subtitle"
+          />
         )}
       </View>
       <MetroLabel pharmacy={pharmacy} />

@@ -1,1 +1,7 @@
-export default [];
+import PharmaciesScreen from './PharmaciesScreen';
+import PharmacyScreen from './PharmacyScreen';
+
+export default [
+  { name: 'PharmacyMap', component: PharmaciesScreen },
+  { name: 'Pharmacy', component: PharmacyScreen },
+];

@@ -1,0 +1,17 @@
+import { listWeekSchedule } from '@calendula/domain/openingHours.js';
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/view/AppText';
+import useNow from '../../hooks/useNow';
+import { formatIntervals } from '../../utils/formatOpeningHours';
+
+export default function TodayHours({ pharmacy }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const today = listWeekSchedule(pharmacy, now).find(day => day.isToday);
+
+  return (
+    <AppText variant="caption" color="textSecondary">
+      {`${t('common.date.today')}: ${formatIntervals(today.intervals)}`}
+    </AppText>
+  );
+}
