@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { createLogger } from 'vite';
 import { createAppSourcePlugin } from './createAppSourcePlugin.js';
 
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
@@ -55,6 +56,22 @@ const APP_LIBRARIES = [
   'zod',
 ];
 
+// The WebSocket proxy reports one of these whenever a page closes.
+const DISCONNECTION_ERROR_CODES = ['ECONNRESET', 'EPIPE'];
+
+function createPreviewLogger() {
+  const logger = createLogger('warn');
+
+  return {
+    ...logger,
+    error(message, options) {
+      if (!DISCONNECTION_ERROR_CODES.includes(options?.error?.code)) {
+        logger.error(message, options);
+      }
+    },
+  };
+}
+
 /** Returns the config for Vite's `createServer`, `build` and `preview`. */
 export function createPreviewConfig({
   host,
@@ -73,6 +90,7 @@ export function createPreviewConfig({
       `node_modules/.vite/preview-${port}`,
     ),
     logLevel: 'warn',
+    customLogger: createPreviewLogger(),
     plugins: [createAppSourcePlugin(PROJECT_DIRECTORY), ...plugins],
     define: { global: 'globalThis', __DEV__: 'false' },
     resolve: {
