@@ -10,7 +10,6 @@ import ScreenHeader from '../../components/view/ScreenHeader';
 import ScreenScrollView from '../../components/view/ScreenScrollView';
 import { spacing } from '../../styles/layout';
 import Barcode from './Barcode';
-import CardholderOnly from './CardholderOnly';
 import LoyaltySkeleton from './LoyaltySkeleton';
 
 // Wider modules would exceed the largest size that GS1 allows for retail scanners.
@@ -29,38 +28,36 @@ export default function CardBarcodeScreen() {
         <ScreenHeader title={t('loyalty.cardTitle')} hasCartButton={false} />
       }
     >
-      <CardholderOnly>
-        <QueryState query={query} skeleton={<LoyaltySkeleton />}>
-          {card => (
-            <ScreenScrollView
-              isPadded={false}
-              contentContainerStyle={styles.content}
-            >
-              <View style={styles.section}>
-                <Logo size={56} />
-                <AppText variant="title" align="center">
-                  {t('loyalty.barcode.title')}
-                </AppText>
-                <AppText variant="bodyLarge" color="textSecondary">
-                  {formatInteger(card.balance)}{' '}
-                  {t('loyalty.bonusUnit', { count: card.balance })}
-                </AppText>
-              </View>
-              <Barcode
-                barcode={card.barcode}
-                maxWidth={Math.min(width, MAX_BARCODE_WIDTH)}
-                height={180}
-                textVariant="title"
-              />
-              <View style={styles.section}>
-                <AppText color="textSecondary" align="center">
-                  {t('loyalty.barcode.hint')}
-                </AppText>
-              </View>
-            </ScreenScrollView>
-          )}
-        </QueryState>
-      </CardholderOnly>
+      <QueryState query={query} skeleton={<LoyaltySkeleton />}>
+        {card => (
+          <ScreenScrollView
+            isPadded={false}
+            contentContainerStyle={styles.content}
+          >
+            <View style={styles.section}>
+              <Logo size={56} />
+              <AppText variant="title" align="center">
+                {t('loyalty.barcode.title')}
+              </AppText>
+              <AppText variant="bodyLarge" color="textSecondary">
+                {formatInteger(card.balance)}{' '}
+                {t('loyalty.bonusUnit', { count: card.balance })}
+              </AppText>
+            </View>
+            <Barcode
+              barcode={card.barcode}
+              maxWidth={Math.min(width, MAX_BARCODE_WIDTH)}
+              height={180}
+              textVariant="title"
+            />
+            <View style={styles.section}>
+              <AppText color="textSecondary" align="center">
+                {t('loyalty.barcode.hint')}
+              </AppText>
+            </View>
+          </ScreenScrollView>
+        )}
+      </QueryState>
     </Screen>
   );
 }

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import Screen from '../../components/view/Screen';
 import ScreenHeader from '../../components/view/ScreenHeader';
-import CardholderOnly from './CardholderOnly';
+import { selectIsSignedIn } from '../../redux/slices/sessionSlice';
 import CardOverview from './CardOverview';
+import GuestOffer from './GuestOffer';
 
 export default function LoyaltyScreen() {
   const { t } = useTranslation();
+  const isSignedIn = useSelector(selectIsSignedIn);
 
   return (
     <Screen
@@ -13,9 +16,7 @@ export default function LoyaltyScreen() {
         <ScreenHeader title={t('common.tabs.loyalty')} hasBackButton={false} />
       }
     >
-      <CardholderOnly>
-        <CardOverview />
-      </CardholderOnly>
+      {isSignedIn ? <CardOverview /> : <GuestOffer />}
     </Screen>
   );
 }

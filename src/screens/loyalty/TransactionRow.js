@@ -48,7 +48,9 @@ export default function TransactionRow({ transaction, now }) {
         </AppText>
       }
       onPress={
-        orderId ? () => navigation.navigate('Order', { orderId }) : undefined
+        orderId
+          ? () => navigation.navigate('OrderDetail', { orderId })
+          : undefined
       }
     />
   );

@@ -1,1 +1,7 @@
-export default [];
+import BonusHistoryScreen from './BonusHistoryScreen';
+import CardBarcodeScreen from './CardBarcodeScreen';
+
+export default [
+  { name: 'CardBarcode', component: CardBarcodeScreen },
+  { name: 'BonusHistory', component: BonusHistoryScreen },
+];

@@ -1,1 +1,7 @@
-export default [];
+import PromotionScreen from './PromotionScreen';
+import PromotionsScreen from './PromotionsScreen';
+
+export default [
+  { name: 'Promotions', component: PromotionsScreen },
+  { name: 'Promotion', component: PromotionScreen },
+];

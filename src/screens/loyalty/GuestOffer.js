@@ -2,26 +2,18 @@ import { BONUS_ACCRUAL_PERCENT } from '@calendula/domain/bonuses.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import AppText from '../../components/view/AppText';
 import Button from '../../components/view/Button';
 import ScreenScrollView from '../../components/view/ScreenScrollView';
 import SectionHeader from '../../components/view/SectionHeader';
-import { selectIsSignedIn } from '../../redux/slices/sessionSlice';
 import { spacing } from '../../styles/layout';
 import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 import CardFace from './CardFace';
 import ProgramRules from './ProgramRules';
 
-/** Draws `children` for a customer. A guest sees what the card gives, and can sign in. */
-export default function CardholderOnly({ children }) {
+export default function GuestOffer() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isSignedIn = useSelector(selectIsSignedIn);
-
-  if (isSignedIn) {
-    return children;
-  }
 
   return (
     <ScreenScrollView>

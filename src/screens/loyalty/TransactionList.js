@@ -1,0 +1,86 @@
+import { toMoscowMoment } from '@calendula/domain/moscowTime.js';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getPageItems } from '../../api/pagination';
+import NextPageFooter from '../../components/product/NextPageFooter';
+import EmptyState from '../../components/view/EmptyState';
+import ListCard from '../../components/view/ListCard';
+import ListSeparator from '../../components/view/ListSeparator';
+import SectionHeader from '../../components/view/SectionHeader';
+import useNow from '../../hooks/useNow';
+import useRefreshControl from '../../hooks/useRefreshControl';
+import { screenPadding, spacing } from '../../styles/layout';
+import TransactionRow from './TransactionRow';
+
+function formatMonth({ createdAt }) {
+  const month = toMoscowMoment(createdAt).format('MMMM YYYY');
+
+  return month[0].toUpperCase() + month.slice(1);
+}
+
+export default function TransactionList({ query }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const refreshControl = useRefreshControl(query.refetch);
+  const transactions = useMemo(
+    () => getPageItems(query.currentData),
+    [query.currentData],
+  );
+
+  function renderTransaction({ item, index }) {
+    const month = formatMonth(item);
+    const startsMonth =
+      index === 0 || month !== formatMonth(transactions[index - 1]);
+
+    return (
+      <>
+        {startsMonth && <SectionHeader title={month} style={styles.month} />}
+        <ListCard>
+          <TransactionRow transaction={item} now={now} />
+        </ListCard>
+      </>
+    );
+  }
+
+  function handleEndReached() {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  }
+
+  if (transactions.length === 0) {
+    return (
+      <EmptyState
+        icon="history"
+        title={t('loyalty.history.emptyTitle')}
+        message={t('loyalty.history.emptyMessage')}
+        action={{
+          label: t('loyalty.history.openCatalog'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'CatalogTab' }),
+        }}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      data={transactions}
+      keyExtractor={transaction => transaction.id}
+      renderItem={renderTransaction}
+      ItemSeparatorComponent={ListSeparator}
+      ListFooterComponent={<NextPageFooter query={query} />}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={screenPadding}
+      onEndReached={handleEndReached}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { marginBottom: spacing.xs },
+});

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import useCurrentPromotions from '../../components/promotion/useCurrentPromotions';
+import QueryState from '../../components/view/QueryState';
+import Screen from '../../components/view/Screen';
+import ScreenHeader from '../../components/view/ScreenHeader';
+import SkeletonList from '../../components/view/SkeletonList';
+import PromotionList from './PromotionList';
+
+export default function PromotionsScreen() {
+  const { t } = useTranslation();
+  const query = useCurrentPromotions();
+
+  return (
+    <Screen header={<ScreenHeader title={t('promotions.title')} />}>
+      <QueryState query={query} skeleton={<SkeletonList imageSize={88} />}>
+        {promotions => (
+          <PromotionList promotions={promotions} onRefresh={query.refetch} />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
