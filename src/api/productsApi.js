@@ -35,9 +35,9 @@ const productsApi = baseApi
       }),
 
       getProductByBarcode: build.query({
-        query: code => ({
+        query: ({ code, pharmacyId }) => ({
           url: '/products/by-barcode',
-          params: { code },
+          params: { code, pharmacyId },
           schema: productSchema,
         }),
       }),

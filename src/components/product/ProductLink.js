@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import AppPressable from '../view/AppPressable';
 
-/** Opens the product's screen, with the price at `pharmacyId` or else at the favorite pharmacy. */
+/** Opens the screen of `product`, a whole productSchema value, priced at `pharmacyId` or the favorite pharmacy. */
 export default function ProductLink({
   product,
   pharmacyId,
-  onOpen,
   ...pressableProps
 }) {
   const navigation = useNavigation();
+  const params = { productId: product.id, pharmacyId, initialProduct: product };
 
-  function handlePress() {
-    onOpen?.();
-    navigation.push('Product', { productId: product.id, pharmacyId });
-  }
-
-  return <AppPressable onPress={handlePress} {...pressableProps} />;
+  return (
+    <AppPressable
+      onPress={() => navigation.push('Product', params)}
+      {...pressableProps}
+    />
+  );
 }

@@ -29,7 +29,6 @@ export default function ProductList({
   pharmacyId,
   header,
   empty,
-  onProductOpen,
   ...listProps
 }) {
   const refreshControl = useRefreshControl(query.refetch);
@@ -38,14 +37,8 @@ export default function ProductList({
     [query.currentData],
   );
   const renderItem = useCallback(
-    ({ item }) => (
-      <ProductRow
-        product={item}
-        pharmacyId={pharmacyId}
-        onOpen={onProductOpen}
-      />
-    ),
-    [pharmacyId, onProductOpen],
+    ({ item }) => <ProductRow product={item} pharmacyId={pharmacyId} />,
+    [pharmacyId],
   );
 
   function handleEndReached() {

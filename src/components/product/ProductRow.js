@@ -19,7 +19,7 @@ import ProductLink from './ProductLink';
 const IMAGE_SIZE = 88;
 const MIN_WINDOW_WIDTH_FOR_INDENT = 375;
 
-function ProductRow({ product, pharmacyId, onOpen }) {
+function ProductRow({ product, pharmacyId }) {
   const { t } = useTranslation();
   const { width: windowWidth } = useWindowDimensions();
   const details = formatProductDetails(product);
@@ -31,7 +31,6 @@ function ProductRow({ product, pharmacyId, onOpen }) {
         product={product}
         pharmacyId={pharmacyId}
         style={styles.summary}
-        onOpen={onOpen}
       >
         <ProductImage product={product} size={IMAGE_SIZE} />
         <View style={styles.texts}>
