@@ -1,0 +1,56 @@
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { useGetAnaloguesQuery } from '../../api/productsApi';
+import ProductRow from '../../components/product/ProductRow';
+import EmptyState from '../../components/view/EmptyState';
+import ListSeparator from '../../components/view/ListSeparator';
+import QueryState from '../../components/view/QueryState';
+import Screen from '../../components/view/Screen';
+import ScreenHeader from '../../components/view/ScreenHeader';
+import useRefreshControl from '../../hooks/useRefreshControl';
+import { screenPadding } from '../../styles/layout';
+import AnalogueNote from './AnalogueNote';
+import useProductArgs from './useProductArgs';
+
+export default function AnaloguesScreen({ route }) {
+  const { t } = useTranslation();
+  const { product, pharmacyId } = route.params;
+  const query = useGetAnaloguesQuery(
+    useProductArgs({ productId: product.id, pharmacyId }),
+  );
+  const refreshControl = useRefreshControl(query.refetch);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('product.analogues.title')}
+          subtitle={product.name}
+        />
+      }
+    >
+      <QueryState query={query}>
+        {analogues => (
+          <FlashList
+            data={analogues}
+            keyExtractor={analogue => analogue.id}
+            renderItem={({ item }) => (
+              <ProductRow product={item} pharmacyId={pharmacyId} />
+            )}
+            ListHeaderComponent={<AnalogueNote product={product} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon="swap-horizontal"
+                title={t('product.analogues.none')}
+              />
+            }
+            ItemSeparatorComponent={ListSeparator}
+            refreshControl={refreshControl}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={screenPadding}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
