@@ -8,6 +8,7 @@ export default {
   invalidTime: 'Enter a time as HH:MM',
   invalidAmount: 'Check the amount',
   invalidPoint: 'Mark the point on the map',
+  invalidBarcode: 'This is not a valid barcode. Check the digits',
   invalidPhone: 'Enter the full number, such as +7 916 123-45-67',
   invalidEmail: 'Check the email address',
   invalidCode: 'The code has 6 digits',

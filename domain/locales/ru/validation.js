@@ -8,6 +8,7 @@ export default {
   invalidTime: 'Укажите время в формате ЧЧ:ММ',
   invalidAmount: 'Проверьте сумму',
   invalidPoint: 'Отметьте точку на карте',
+  invalidBarcode: 'Такого штрихкода не бывает. Проверьте цифры',
   invalidPhone: 'Введите номер полностью, например +7 916 123-45-67',
   invalidEmail: 'Проверьте адрес почты',
   invalidCode: 'В коде 6 цифр',

@@ -1,1 +1,3 @@
-export default [];
+import ScannerScreen from './ScannerScreen';
+
+export default [{ name: 'Scanner', component: ScannerScreen }];
