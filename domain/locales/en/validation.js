@@ -19,4 +19,11 @@ export default {
   consentRequired: 'We cannot take an order without your consent',
   tooManyIntervals: 'A day may have up to 4 intervals',
   overlappingIntervals: 'The intervals must not overlap',
+  invalidCardBarcode: 'A card number has 13 digits',
+  invalidCouponCode: 'Use letters, digits, hyphens and underscores only',
+  invalidPercent: 'Enter a whole number from 1 to 100',
+  endBeforeStart: 'The end date is before the start date',
+  invalidImage: 'Upload the image again',
+  productRequired: 'Choose a product',
+  tooManyPromotionProducts: 'A promotion may hold up to 1,000 products',
 };

@@ -19,4 +19,11 @@ export default {
   consentRequired: 'Без согласия мы не сможем оформить заказ',
   tooManyIntervals: 'В дне может быть не больше 4 интервалов',
   overlappingIntervals: 'Интервалы не должны пересекаться',
+  invalidCardBarcode: 'В номере карты 13 цифр',
+  invalidCouponCode: 'Только буквы, цифры, дефис и подчёркивание',
+  invalidPercent: 'Введите целое число от 1 до 100',
+  endBeforeStart: 'Дата окончания раньше даты начала',
+  invalidImage: 'Загрузите изображение заново',
+  productRequired: 'Выберите товар',
+  tooManyPromotionProducts: 'В акции может быть не больше 1 000 товаров',
 };
