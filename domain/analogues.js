@@ -4,6 +4,10 @@ import { foldHomoglyphs, normalizeText, splitWords } from './search/words.js';
 const MULTIPLIERS = { тыс: 1e3, млн: 1e6 };
 const QUANTITY_PATTERN = /(\d+(?:\.\d+)?)\s*(?:(тыс|млн)[.\s]*)?(\p{L}+|%)?/gu;
 
+// The state register gives these products a group's name in place of their substance.
+const GROUP_NAME_PATTERN =
+  /аллерг(ен|оид)|бактериофаг|(растворы|аминокислоты|эмульсии)для|прочиепрепараты/;
+
 function normalizeName(text) {
   return foldHomoglyphs(splitWords(text).join(''));
 }
@@ -49,8 +53,19 @@ function describeComposition(ingredients, doses) {
   return `${orderedIngredients.join('+')}=${doses.join('+')}`;
 }
 
+/** Returns the part of the name that tells apart products whose other fields are equal. */
+function getNameQualifier(name, composition) {
+  if (GROUP_NAME_PATTERN.test(composition)) {
+    return normalizeName(name);
+  }
+  // A biphasic insulin's ratio is only in its name: `Микс 25`, `Микс 50`.
+  return composition.includes('двухфазный')
+    ? (/\d+/.exec(name)?.[0] ?? normalizeName(name))
+    : '';
+}
+
 /** Returns a key that analogues share, or null if the product can have none. */
-export function createAnalogueKey({ activeIngredient, form, dosage }) {
+export function createAnalogueKey({ name, activeIngredient, form, dosage }) {
   if ([activeIngredient, form, dosage].some(isMissingValue)) {
     return null;
   }
@@ -69,5 +84,11 @@ export function createAnalogueKey({ activeIngredient, form, dosage }) {
       .split('+')
       .map(normalizeDose),
   );
-  return `${normalizeName(form)}|${describeComposition(ingredients, doses)}`;
+  const composition = describeComposition(ingredients, doses);
+
+  return [
+    normalizeName(form),
+    composition,
+    getNameQualifier(name, composition),
+  ].join('|');
 }

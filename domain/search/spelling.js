@@ -4,6 +4,7 @@ import { createPhoneticKey } from './phoneticKeys.js';
 import { getStem } from './wordForms.js';
 
 const MIN_ONE_EDIT_LENGTH = 4;
+const MIN_EDITABLE_WORD_LENGTH = 6;
 const MIN_TWO_EDIT_LENGTH = 8;
 export const MIN_COMPLETION_LENGTH = 5;
 
@@ -29,7 +30,7 @@ export function getMaxEditCount(phrase) {
 }
 
 /** Returns how unlikely it is that `typedPhrase` means `phrase`, or null if they are too different. */
-export function calculateCorrectionCost(typedPhrase, phrase) {
+export function calculateCorrectionCost({ typedPhrase, phrase, isName }) {
   // A different number is a different strength, never a misspelling.
   if (getDigits(typedPhrase) !== getDigits(phrase)) {
     return null;
@@ -46,7 +47,12 @@ export function calculateCorrectionCost(typedPhrase, phrase) {
   const editCount = calculateEditDistance(typedText, text).steps;
   const phoneticEditCount = calculateEditDistance(typedKey, key).steps;
   const maxEditCount = getMaxEditCount(typedPhrase);
-  if (editCount <= maxEditCount || phoneticEditCount < maxEditCount) {
+  // Many short words are one edit apart (`бинт`, `минт`), so only a whole name is a likely target.
+  const isEditable = isName || typedText.length >= MIN_EDITABLE_WORD_LENGTH;
+  if (
+    (isEditable && editCount <= maxEditCount) ||
+    phoneticEditCount < maxEditCount
+  ) {
     return editCount + phoneticEditCount * PHONETIC_EDIT_COST;
   }
 

@@ -8,7 +8,7 @@ const HOMOGLYPH_PATTERN = new RegExp(`[${LATIN_HOMOGLYPHS}]`, 'g');
 const LETTER_SPELLINGS = new Map(
   Object.entries({ б: 'в', d: 'д', l: 'л', n: 'н' }),
 );
-const WORD_PATTERN = /\d{1,20}(?:\.\d{1,20})?|\p{L}{1,60}|%/gu;
+const WORD_PATTERN = /\d{1,20}(?:\.\d{1,6})?|\p{L}{1,60}|(?<=\d ?)%/gu;
 
 /** Replaces Latin letters with the Cyrillic ones that they resemble in either case. */
 export function foldHomoglyphs(lowerCaseText) {

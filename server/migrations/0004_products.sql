@@ -42,11 +42,15 @@ CREATE INDEX ON products (sort_name, id) INCLUDE (category_id, rx, price_kopecks
 CREATE INDEX ON products (category_id) WHERE active;
 CREATE INDEX ON products (analogue_key) WHERE active AND analogue_key IS NOT NULL;
 
+-- Every product listing excludes the stock of these few pharmacies.
+CREATE INDEX ON pharmacies (id) WHERE NOT active;
+
 -- The words and whole names that a misspelled query may be corrected to.
 CREATE TABLE search_vocabulary (
   letter_mask bit(32) NOT NULL,
   key_length integer NOT NULL,
   product_count integer NOT NULL,
+  is_name boolean NOT NULL,
   phonetic_key text COLLATE "C" NOT NULL,
   phrase text COLLATE "C" NOT NULL
 );

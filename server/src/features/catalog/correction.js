@@ -90,7 +90,11 @@ export async function correctQuery(client, query) {
     return rewrittenSearch;
   }
 
-  const respellings = await listRespellings(client, readings);
+  // A Russian query read in the Latin layout is noise, which respelling would turn into some name.
+  const respellings = await listRespellings(
+    client,
+    /[a-z]/i.test(query) ? readings : addCatalogNames([words]),
+  );
   return findMatchingSearch(
     client,
     toSearches([...addCatalogNames(respellings), words.map(getStem)]),

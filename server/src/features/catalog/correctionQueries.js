@@ -48,18 +48,18 @@ export async function listMatchingSearches(
   return rows.map(({ index }) => searches[index]);
 }
 
-/** Returns `{typedPhrase, phrase}` for the vocabulary's phrases that are near, most common first. */
+/** Returns `{typedPhrase, phrase, isName}` for the vocabulary's phrases that are near, most common first. */
 export function listSimilarPhrases(client, typedPhrases) {
   const keys = typedPhrases.map(createPhoneticKey);
 
   return queryRows(
     client,
-    `SELECT typed.phrase AS "typedPhrase", near.phrase
+    `SELECT typed.phrase AS "typedPhrase", near.phrase, is_name AS "isName"
      FROM unnest(
        (SELECT $1::text[]), (SELECT $2::text[]), (SELECT $3::bit(32)[]), (SELECT $4::integer[])
      ) AS typed (phrase, key, mask, max_edit_count),
      LATERAL (
-       SELECT phrase, product_count
+       SELECT phrase, is_name, product_count
        FROM search_vocabulary
        WHERE key_length BETWEEN length(key) - max_edit_count AND length(key) + max_edit_count
          -- An edit adds at most one letter and removes at most one. This rejects most rows cheaply.
@@ -67,8 +67,8 @@ export function listSimilarPhrases(client, typedPhrases) {
            WHEN bit_count(letter_mask # mask) <= 2 * max_edit_count
            THEN levenshtein_less_equal(phonetic_key, key, ${MAX_KEY_DISTANCE}) <= ${MAX_KEY_DISTANCE}
          END
-       UNION ALL (
-         SELECT phrase, product_count
+       UNION (
+         SELECT phrase, is_name, product_count
          FROM search_vocabulary
          WHERE length(key) >= ${MIN_COMPLETION_LENGTH}
            AND phonetic_key > key AND phonetic_key < key || chr(65535)

@@ -6,6 +6,7 @@ import {
   createParameters,
   IS_IN_STOCK_ANYWHERE,
   IS_IN_STOCK_AT_PHARMACY,
+  PHARMACY_PRODUCT_IDS,
   PRICING_JOINS,
   PRODUCT_COLUMNS,
   PROMO_PRICE,
@@ -40,7 +41,9 @@ function buildConditions(
     categoryIds && `category_id = ANY(${add(categoryIds, 'integer[]')})`,
     rx !== undefined && `rx = ${add(rx, 'boolean')}`,
     inStock &&
-      (pricing.pharmacyId ? IS_IN_STOCK_AT_PHARMACY : IS_IN_STOCK_ANYWHERE),
+      (pricing.pharmacyId
+        ? `id IN (${PHARMACY_PRODUCT_IDS})`
+        : IS_IN_STOCK_ANYWHERE),
     promoted && `id IN (${PROMOTED_PRODUCT_IDS})`,
     promotionId &&
       `id IN (${PROMOTED_PRODUCT_IDS} AND promotion_id = ${add(promotionId, 'integer')})`,
@@ -71,22 +74,29 @@ function buildRankColumns({ add }, { search: { words }, textQueries }) {
  * Reads one segment (a field rank and an availability) after another until the page is full,
  * so stock is looked up for few of the matches. LATERAL keeps the order of the segments.
  */
-function buildRelevancePage({ search, pricing, cursorRow, rowLimit }) {
+function buildRelevancePage({ search, pricing, after, rowLimit }) {
+  const rank = 'field_rank + stock_rank + position_rank';
+
   return `
     SELECT found.sort_value, found.sort_name, found.id
     FROM (
       SELECT field_rank, stock_rank
       FROM (${search ? 'SELECT DISTINCT field_rank FROM matches' : 'SELECT 0 AS field_rank'}) AS fields,
            generate_series(${pricing.pharmacyId ? 0 : 10}, 20, 10) AS stock_rank
+      WHERE field_rank + stock_rank + 10 > ${after.sortValue}
       ORDER BY field_rank, stock_rank
     ) AS segment,
     LATERAL (
       SELECT sort_value, sort_name, id
       FROM (
-        SELECT field_rank + stock_rank + position_rank AS sort_value, sort_name, id
+        SELECT ${rank} AS sort_value, sort_name, id
         FROM matches
         WHERE field_rank = segment.field_rank
-          AND (field_rank + stock_rank + position_rank, sort_name, id) > ${cursorRow}
+          AND ${rank} >= ${after.sortValue}
+          AND (sort_name, id) > (
+            CASE WHEN ${rank} = ${after.sortValue} THEN ${after.sortName} ELSE '' END,
+            CASE WHEN ${rank} = ${after.sortValue} THEN ${after.id} ELSE 0 END
+          )
         ORDER BY position_rank, sort_name, id
         OFFSET 0 -- Keeps the stock condition above the sort.
       ) AS products
@@ -100,16 +110,16 @@ function buildRelevancePage({ search, pricing, cursorRow, rowLimit }) {
     LIMIT ${rowLimit}`;
 }
 
-function buildNamePage({ cursorRow, rowLimit }) {
+function buildNamePage({ after, rowLimit }) {
   return `
     SELECT 0 AS sort_value, sort_name, id
     FROM matches
-    WHERE (0, sort_name, id) > ${cursorRow}
+    WHERE 0 >= ${after.sortValue} AND (sort_name, id) > (${after.sortName}, ${after.id})
     ORDER BY sort_name, id
     LIMIT ${rowLimit}`;
 }
 
-function buildPricePage({ sort, cursorRow, rowLimit }) {
+function buildPricePage({ sort, after, rowLimit }) {
   // One hash look-up spares most rows the search for a promo price.
   const finalPrice = buildFinalPriceSql(
     `CASE WHEN id IN (${PROMOTED_PRODUCT_IDS}) THEN (SELECT price_kopecks FROM ${PROMO_PRICE}) END`,
@@ -123,7 +133,7 @@ function buildPricePage({ sort, cursorRow, rowLimit }) {
       ${STOCK_JOIN}
       OFFSET 0 -- Computes the price once for both the condition and the sort.
     ) AS priced
-    WHERE (sort_value, sort_name, id) > ${cursorRow}
+    WHERE (sort_value, sort_name, id) > (${after.sortValue}, ${after.sortName}, ${after.id})
     ORDER BY sort_value, sort_name, id
     LIMIT ${rowLimit}`;
 }
@@ -135,10 +145,14 @@ const PAGE_BUILDERS = {
   priceDesc: buildPricePage,
 };
 
-function buildCursorRow({ add }, cursor = `${Number.MIN_SAFE_INTEGER}_0`) {
+function buildCursorSql({ add }, cursor = `${Number.MIN_SAFE_INTEGER}_0`) {
   const [sortValue, id] = cursor.split('_').map(value => add(value, 'bigint'));
 
-  return `(${sortValue}, (SELECT sort_name FROM products WHERE id = ${id}), ${id})`;
+  return {
+    sortValue,
+    sortName: `coalesce((SELECT sort_name FROM products WHERE id = ${id}), '')`,
+    id,
+  };
 }
 
 function buildStatement(request) {
@@ -148,7 +162,7 @@ function buildStatement(request) {
 
   const page = PAGE_BUILDERS[sort]({
     ...request,
-    cursorRow: buildCursorRow(parameters, cursor),
+    after: buildCursorSql(parameters, cursor),
     rowLimit: (search ? parameters.addHidden : parameters.add)(
       limit + 1,
       'integer',

@@ -4,7 +4,9 @@ import { getMoscowDate } from '@calendula/domain/moscowTime.js';
 // A parameter in a subquery is hidden from the planner, which therefore reuses one generic plan.
 // Planning these statements takes several times as long as running them.
 
-const PHARMACY_ID = '(SELECT id FROM pharmacies WHERE id = $1 AND active)';
+const INACTIVE_PHARMACY_IDS =
+  'ARRAY(SELECT id FROM pharmacies WHERE NOT active)';
+const PHARMACY_ID = `(SELECT $1::integer WHERE $1 <> ALL(${INACTIVE_PHARMACY_IDS}))`;
 export const USER_ID = '(SELECT $2::uuid)';
 const TODAY = '(SELECT $3::date)';
 const DISCOUNT_PERCENT = '$4::integer';
@@ -37,9 +39,12 @@ export const IS_IN_STOCK_ANYWHERE = `(
   FROM available_stock
   WHERE product_id = products.id
     AND qty > 0
-    AND (SELECT active FROM pharmacies WHERE id = pharmacy_id)
+    AND pharmacy_id <> ALL(${INACTIVE_PHARMACY_IDS})
   LIMIT 1
 ) IS TRUE`;
+
+export const PHARMACY_PRODUCT_IDS = `
+  SELECT product_id FROM available_stock WHERE pharmacy_id = ${PHARMACY_ID} AND qty > 0`;
 
 export const PROMOTED_PRODUCT_IDS = `
   SELECT product_id

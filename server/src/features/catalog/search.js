@@ -21,6 +21,11 @@ function listCodeMatches(client, query) {
     : [];
 }
 
+/** Joins words as they are written: `магне б6`, `3%`. */
+function formatQuery(words) {
+  return words.join(' ').replace(/(?<= \p{L}) (?=\d)| (?=%)/gu, '');
+}
+
 async function searchText(client, query, request) {
   const words = splitWords(query);
   if (words.length === 0) {
@@ -39,7 +44,7 @@ async function searchText(client, query, request) {
   const isCorrected = createTextKey(search.words) !== createTextKey(words);
   return {
     ...(await readProductPage(client, { ...request, search })),
-    correctedQuery: isCorrected ? search.words.join(' ') : null,
+    correctedQuery: isCorrected ? formatQuery(search.words) : null,
     ignoredWords: search.ignoredWords,
   };
 }

@@ -37,19 +37,15 @@ async function loadReplacements(client, typedPhrases) {
   );
 
   return function listReplacements(typedPhrase) {
-    const phrases = rows
+    const replacements = rows
       .filter(row => row.typedPhrase === typedPhrase)
-      .map(row => row.phrase);
+      .map(row => ({
+        words: row.phrase.split(' '),
+        cost: calculateCorrectionCost(row),
+      }))
+      .filter(({ cost }) => cost !== null);
 
-    return selectCheapest(
-      [...new Set(phrases)]
-        .map(phrase => ({
-          words: phrase.split(' '),
-          cost: calculateCorrectionCost(typedPhrase, phrase),
-        }))
-        .filter(({ cost }) => cost !== null),
-      MAX_REPLACEMENT_COUNT,
-    );
+    return selectCheapest(replacements, MAX_REPLACEMENT_COUNT);
   };
 }
 

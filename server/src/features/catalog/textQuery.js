@@ -1,4 +1,4 @@
-import { groupTerms } from '@calendula/domain/search/terms.js';
+import { groupTerms, isStopWord } from '@calendula/domain/search/terms.js';
 import {
   getStem,
   isDosageFormWord,
@@ -10,7 +10,6 @@ import { FIELD_TAGS } from '../products/searchIndex.js';
 const MAX_TERM_COUNT = 12;
 const MIN_SIGNIFICANT_LENGTH = 3;
 const MIN_DETAILS_QUERY_LENGTH = 4;
-const STOP_WORDS = ['для', 'от', 'при', 'по', 'на', 'из', 'и'];
 const UNFINISHED_UNIT_PATTERN = /\d (м|мк|ш)$/;
 
 const { name: NAME, ingredient: INGREDIENT, details: DETAILS } = FIELD_TAGS;
@@ -40,7 +39,7 @@ function parseTerms(words) {
       isFormWord: isDosageFormWord(text),
     };
   });
-  return preferTerms(terms, ({ text }) => !STOP_WORDS.includes(text)).slice(
+  return preferTerms(terms, ({ text }) => !isStopWord(text)).slice(
     0,
     MAX_TERM_COUNT,
   );

@@ -2,8 +2,9 @@ import { createAnalogueKey } from '@calendula/domain/analogues.js';
 import { formatPackSize } from '@calendula/domain/productLabels.js';
 import {
   groupTerms,
+  isStopWord,
   listIndexTerms,
-  listJoinedTerms,
+  listNameTerms,
 } from '@calendula/domain/search/terms.js';
 import {
   createTextKey,
@@ -39,8 +40,17 @@ function formatLexemes(tag, terms) {
   return terms.map(term => tag + term).join(' ');
 }
 
-function indexText(tag, text) {
-  return formatLexemes(tag, listIndexTerms(text ?? ''));
+function indexDetails(text) {
+  const words = splitWords(text ?? '').filter(word => !isStopWord(word));
+
+  return formatLexemes(FIELD_TAGS.details, listIndexTerms(words));
+}
+
+function indexIngredient(text) {
+  return formatLexemes(
+    FIELD_TAGS.ingredient,
+    listNameTerms(splitWords(text ?? '')),
+  );
 }
 
 function indexName(name) {
@@ -49,10 +59,7 @@ function indexName(name) {
   return {
     sortName: words.join(' ').slice(0, MAX_KEY_LENGTH),
     nameKey: createTextKey(words),
-    lexemes: formatLexemes(FIELD_TAGS.name, [
-      ...listIndexTerms(name),
-      ...listJoinedTerms(words),
-    ]),
+    lexemes: formatLexemes(FIELD_TAGS.name, listNameTerms(words)),
   };
 }
 
@@ -81,10 +88,8 @@ function hashAnalogueKey(product) {
  */
 export function createProductIndexer(categoryPathsById) {
   const getNameIndex = memoize(indexName);
-  const getIngredientLexemes = memoize(text =>
-    indexText(FIELD_TAGS.ingredient, text),
-  );
-  const getDetailLexemes = memoize(text => indexText(FIELD_TAGS.details, text));
+  const getIngredientLexemes = memoize(indexIngredient);
+  const getDetailLexemes = memoize(indexDetails);
   const getCategoryLexemes = memoize(id =>
     getDetailLexemes(categoryPathsById.get(id)?.join(' ')),
   );
@@ -92,14 +97,14 @@ export function createProductIndexer(categoryPathsById) {
   const getAnalogueKey = memoize(hashAnalogueKey);
 
   return function indexProduct(product) {
-    const { activeIngredient, form, dosage } = product;
-    const { sortName, nameKey, lexemes } = getNameIndex(product.name);
+    const { name, activeIngredient, form, dosage } = product;
+    const { sortName, nameKey, lexemes } = getNameIndex(name);
 
     return {
       sortName,
       nameKey,
       analogueKey: getAnalogueKey(
-        `${activeIngredient}\0${form}\0${dosage}`,
+        `${name}\0${activeIngredient}\0${form}\0${dosage}`,
         product,
       ),
       searchVector: [

@@ -23,16 +23,18 @@ async function listSourceTexts(client) {
   return rows;
 }
 
-function countPhrases(sourceTexts) {
+function listEntries(sourceTexts) {
   const productCounts = new Map(COLLOQUIAL_WORDS.map(word => [word, 0]));
+  const names = new Set();
 
   for (const { text, isName, productCount } of sourceTexts) {
     const words = splitWords(text);
-    const phrases = words.filter(
-      word => word.length >= MIN_WORD_LENGTH && !isNumber(word),
+    const phrases = new Set(
+      words.filter(word => word.length >= MIN_WORD_LENGTH && !isNumber(word)),
     );
-    if (isName && words.length > 1) {
-      phrases.push(words.join(' '));
+    if (isName) {
+      phrases.add(words.join(' '));
+      names.add(words.join(' '));
     }
 
     for (const phrase of phrases) {
@@ -42,18 +44,19 @@ function countPhrases(sourceTexts) {
       );
     }
   }
-  return productCounts;
+
+  return [...productCounts].map(([phrase, productCount]) => ({
+    phrase,
+    productCount,
+    isName: names.has(phrase),
+    key: createPhoneticKey(phrase),
+  }));
 }
 
 export async function rebuildVocabulary(client) {
-  const entries = [...countPhrases(await listSourceTexts(client))]
-    .map(([phrase, productCount]) => ({
-      phrase,
-      productCount,
-      key: createPhoneticKey(phrase),
-    }))
-    // A look-up reads a range of lengths, which this order keeps on adjacent pages.
-    .sort((first, second) => first.key.length - second.key.length);
+  const entries = listEntries(await listSourceTexts(client));
+  // A look-up reads a range of lengths, which this order keeps on adjacent pages.
+  entries.sort((first, second) => first.key.length - second.key.length);
 
   // TRUNCATE would block searches until the import commits.
   await client.query('DELETE FROM search_vocabulary');
@@ -62,14 +65,16 @@ export async function rebuildVocabulary(client) {
     columns: [
       'phrase',
       'product_count',
+      'is_name',
       'phonetic_key',
       'key_length',
       'letter_mask',
     ],
     rows: entries,
-    getValues: ({ phrase, productCount, key }) => [
+    getValues: ({ phrase, productCount, isName, key }) => [
       phrase,
       productCount,
+      isName,
       key,
       key.length,
       createLetterMask(key),
