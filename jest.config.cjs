@@ -1,6 +1,7 @@
 // These packages publish JSX, Flow or ES modules for React Native.
 const TRANSFORMED_PACKAGE_PREFIXES = [
   'react-native',
+  '@notifee',
   '@react-native',
   '@react-navigation',
   '@reduxjs',
