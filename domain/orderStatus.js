@@ -24,18 +24,22 @@ export const FULFILMENT_STEPS = {
 
 const TRANSITIONS = [
   { from: 'placed', to: 'assembling', actors: ['staff'] },
-  { from: 'placed', to: 'cancelled', actors: ['customer', 'staff'] },
+  { from: 'placed', to: 'cancelled', actors: ['customer', 'staff', 'system'] },
   { from: 'assembling', to: 'ready', actors: ['staff'], type: 'pickup' },
   { from: 'assembling', to: 'courier', actors: ['staff'], type: 'delivery' },
-  { from: 'assembling', to: 'cancelled', actors: ['customer', 'staff'] },
+  {
+    from: 'assembling',
+    to: 'cancelled',
+    actors: ['customer', 'staff', 'system'],
+  },
   { from: 'ready', to: 'completed', actors: ['staff'] },
-  { from: 'ready', to: 'cancelled', actors: ['staff'] },
+  { from: 'ready', to: 'cancelled', actors: ['staff', 'system'] },
   { from: 'ready', to: 'expired', actors: ['system'] },
   { from: 'courier', to: 'completed', actors: ['staff'] },
-  { from: 'courier', to: 'cancelled', actors: ['staff'] },
+  { from: 'courier', to: 'cancelled', actors: ['staff', 'system'] },
 ];
 
-/** `actor` is `customer`, `staff` or `system`. */
+/** `actor` is `customer`, `staff` or `system` (expiry and account deletion). */
 export function isTransitionAllowed(order, status, actor) {
   return TRANSITIONS.some(
     ({ from, to, actors, type = order.type }) =>

@@ -5,6 +5,7 @@ import { createErrorHandler } from './platform/errorResponses.js';
 import { createRequestLogger } from './platform/logger.js';
 import { servePublicImages } from './platform/media.js';
 import { serveStaffConsole } from './platform/staffConsole.js';
+import { servePageAssets } from './platform/webPages.js';
 import { registerRoutes } from './routes.js';
 
 const MAX_BODY_SIZE = '1mb';
@@ -61,6 +62,7 @@ export function createApp(context) {
     }),
   );
   app.use('/media', servePublicImages(config.mediaDirectory));
+  app.use('/assets', servePageAssets());
   app.use('/console', serveStaffConsole());
 
   app.use(

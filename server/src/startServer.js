@@ -14,6 +14,7 @@ import { createRealtime } from './platform/realtime.js';
 // Longer than a reverse proxy's usual 60 s, so that the proxy closes an idle connection first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const DRAIN_POLL_INTERVAL_MS = 50;
+const DRAIN_TIMEOUT_MS = 15_000;
 
 /** Starts HTTP, sockets and jobs on a migrated database. `close` finishes the requests in flight. */
 export async function startServer({
@@ -51,11 +52,16 @@ export async function startServer({
   await once(httpServer.listen(config.port, config.host), 'listening');
   const stopJobs = startJobs(jobs, context);
 
-  async function close() {
+  async function closeServer({ drainTimeoutMs = DRAIN_TIMEOUT_MS } = {}) {
     // A keep-alive connection becomes idle only when its last response has been sent.
     const drainTimer = setInterval(
       () => httpServer.closeIdleConnections(),
       DRAIN_POLL_INTERVAL_MS,
+    );
+    // A connection that never completes a request is not idle, and would block the shutdown.
+    const deadlineTimer = setTimeout(
+      () => httpServer.closeAllConnections(),
+      drainTimeoutMs,
     );
     httpServer.prependListener('request', (request, response) =>
       response.setHeader('Connection', 'close'),
@@ -63,12 +69,13 @@ export async function startServer({
 
     await Promise.all([realtime.close(), stopJobs()]);
     clearInterval(drainTimer);
+    clearTimeout(deadlineTimer);
     await pool.end();
   }
 
   return {
     url: `http://${config.host}:${httpServer.address().port}`,
     context,
-    close,
+    close: closeServer,
   };
 }

@@ -69,7 +69,7 @@ export async function startTestServer({
     },
 
     async close() {
-      await close();
+      await close({ drainTimeoutMs: 500 });
       await removeEnvironment();
     },
   };

@@ -36,6 +36,10 @@ const VARIABLES = {
   ],
   host: ['HOST', textSchema.default('127.0.0.1')],
   port: ['PORT', z.coerce.number().int().min(0).max(65_535).default(3000)],
+  privacyPolicyUrl: [
+    'PRIVACY_POLICY_URL',
+    z.url({ protocol: /^https?$/ }).optional(),
+  ],
   trustProxy: ['TRUST_PROXY', trustProxySchema.default(0)],
 };
 

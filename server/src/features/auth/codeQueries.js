@@ -54,3 +54,9 @@ export async function deleteExpiredCodes(client, now) {
     now,
   ]);
 }
+
+export async function deleteCodesOfEmail(client, email) {
+  await queryRows(client, 'DELETE FROM one_time_codes WHERE email = $1', [
+    email,
+  ]);
+}

@@ -1,31 +1,16 @@
-import { runInTransaction } from '../../platform/database.js';
 import { drainQueue } from '../../platform/jobs.js';
-import { emitOrderStatus } from './notifications.js';
-import { findOrder } from './readQueries.js';
-import { applyTransition } from './transitions.js';
+import { transitionClaimedOrder } from './service.js';
 import { claimOverdueOrder } from './writeQueries.js';
 
-async function expireNextOrder({ pool, clock, realtime }) {
-  const now = clock.getNow();
-
-  const expiredOrder = await runInTransaction(pool, async client => {
-    const claimed = await claimOverdueOrder(client, now);
-    if (!claimed) {
-      return null;
-    }
-
-    const order = await findOrder(client, claimed.id);
-    return applyTransition(client, order, {
+function expireNextOrder(context) {
+  return transitionClaimedOrder(
+    context,
+    client => claimOverdueOrder(client, context.clock.getNow()),
+    {
       status: 'expired',
       actor: 'system',
-      now,
-    });
-  });
-
-  if (expiredOrder) {
-    emitOrderStatus(realtime, expiredOrder, 'system');
-  }
-  return expiredOrder;
+    },
+  );
 }
 
 export const orderExpiryJob = {

@@ -7,13 +7,15 @@ import { applyTransition } from './transitions.js';
 import { lockOrder } from './writeQueries.js';
 
 /** An order for which `isVisible(order)` is false is a 404, like one that does not exist. */
-export async function getOrder(client, { orderId, isVisible }) {
-  const order = await findOrder(client, orderId);
-
+function assertVisible(order, isVisible) {
   return assertFound(
     order && isVisible(order) ? order : null,
     'ORDER_NOT_FOUND',
   );
+}
+
+export async function getOrder(client, { orderId, isVisible }) {
+  return assertVisible(await findOrder(client, orderId), isVisible);
 }
 
 export async function getOrderPage(client, query) {
@@ -24,18 +26,35 @@ export async function getOrderPage(client, query) {
   );
 }
 
-/** `change` is `{status, actor, staffId, pickupCode, reason}`. */
-export async function changeOrderStatus(
+/**
+ * In one transaction, applies `change` (`{status, actor, staffId, pickupCode, reason}`) to the
+ * order that `claimOrder(client)` locks. Returns the changed order, or null if none was claimed.
+ */
+export async function transitionClaimedOrder(
   { pool, clock, realtime },
-  { orderId, isVisible, change },
+  claimOrder,
+  change,
 ) {
   const changedOrder = await runInTransaction(pool, async client => {
-    await lockOrder(client, orderId);
-    const order = await getOrder(client, { orderId, isVisible });
+    const claimed = await claimOrder(client);
+    if (!claimed) {
+      return null;
+    }
 
+    const order = await findOrder(client, claimed.id);
     return applyTransition(client, order, { ...change, now: clock.getNow() });
   });
 
-  emitOrderStatus(realtime, changedOrder, change.actor);
+  if (changedOrder) {
+    emitOrderStatus(realtime, changedOrder, change.actor);
+  }
   return changedOrder;
+}
+
+export function changeOrderStatus(context, { orderId, isVisible, change }) {
+  return transitionClaimedOrder(
+    context,
+    async client => assertVisible(await lockOrder(client, orderId), isVisible),
+    change,
+  );
 }

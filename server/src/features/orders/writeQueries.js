@@ -76,10 +76,13 @@ export async function insertOrder(
   return id;
 }
 
-export async function lockOrder(client, orderId) {
-  await queryRows(
+export function lockOrder(client, orderId) {
+  return queryRow(
     client,
-    'SELECT id FROM orders WHERE id = $1 FOR NO KEY UPDATE',
+    `SELECT id, user_id AS "userId", pharmacy_id::text AS "pharmacyId"
+     FROM orders
+     WHERE id = $1
+     FOR NO KEY UPDATE`,
     [orderId],
   );
 }

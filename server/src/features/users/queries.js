@@ -78,3 +78,15 @@ export function findActivePharmacyId(client, pharmacyId) {
     [pharmacyId],
   );
 }
+
+export function findUserByEmail(client, email) {
+  return queryRow(
+    client,
+    'SELECT id, email, language FROM users WHERE email = $1',
+    [email],
+  );
+}
+
+export async function deleteUser(client, userId) {
+  await queryRows(client, 'DELETE FROM users WHERE id = $1', [userId]);
+}

@@ -7,11 +7,14 @@ import {
 import { assertFound, parseInput } from '../../platform/errors.js';
 import { requireUser } from '../../platform/guards.js';
 import { deleteAddress, listAddresses } from './addressQueries.js';
+import { createPrivacyPageHandler } from './privacyPage.js';
 import { findUser } from './queries.js';
 import { addAddress, changeAddress, updateProfile } from './service.js';
 
 export function registerUserRoutes(app, context) {
   const { pool } = context;
+
+  app.get('/privacy', createPrivacyPageHandler(context.config));
 
   app.get('/me', requireUser, async ({ user }, response) => {
     response.json(await findUser(pool, user.id));
