@@ -2,26 +2,48 @@ import { randomUUID } from 'node:crypto';
 import { saveProducts } from '../../../server/src/features/products/saveProducts.js';
 import { runInTransaction } from '../../../server/src/platform/database.js';
 
-export async function createTestProduct(server, fields = {}) {
-  const product = {
+export function saveTestProducts(server, { products }) {
+  return runInTransaction(server.context.pool, client =>
+    saveProducts(client, products),
+  );
+}
+
+async function createTestProducts(server, fieldSets) {
+  const products = fieldSets.map(fields => ({
     sku: `SKU-${randomUUID().slice(0, 8)}`,
-    name: 'Нурофен Форте',
-    form: 'Таблетки',
-    dosage: '400 мг',
-    packSize: '12 шт.',
     rx: false,
+    active: true,
     priceKopecks: 50_000,
     ...fields,
-  };
-  await runInTransaction(server.context.pool, client =>
-    saveProducts(client, [product]),
-  );
+  }));
+  await saveTestProducts(server, { products });
 
-  const [{ id }] = await server.queryRows(
-    'SELECT id::text FROM products WHERE sku = $1',
-    [product.sku],
+  const rows = await server.queryRows(
+    'SELECT id::text FROM products WHERE sku = ANY($1) ORDER BY array_position($1, sku)',
+    [products.map(product => product.sku)],
   );
-  return { ...product, id };
+  return products.map((product, index) => ({ ...product, ...rows[index] }));
+}
+
+export async function createTestProduct(server, fields = {}) {
+  const [product] = await createTestProducts(server, [
+    {
+      name: 'Нурофен Форте',
+      form: 'Таблетки',
+      dosage: '400 мг',
+      packSize: '12 шт.',
+      ...fields,
+    },
+  ]);
+
+  return product;
+}
+
+/** Deactivates the products of earlier tests, and creates `products`, which need only a `name`. */
+export async function replaceTestCatalog(server, { products }) {
+  await server.queryRows('UPDATE products SET active = false WHERE active');
+
+  return createTestProducts(server, products);
 }
 
 export async function setTestStock(
