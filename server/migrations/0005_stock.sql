@@ -1,6 +1,8 @@
+-- No foreign keys: their checks triple the time of a bulk insert, every write looks its ids up,
+-- and pharmacies and products are deactivated, never deleted.
 CREATE TABLE stock (
-  pharmacy_id integer NOT NULL REFERENCES pharmacies,
-  product_id integer NOT NULL REFERENCES products,
+  pharmacy_id integer NOT NULL,
+  product_id integer NOT NULL,
   price_kopecks bigint NOT NULL CHECK (price_kopecks >= 0),
   updated_at timestamptz NOT NULL,
   qty integer NOT NULL CHECK (qty >= 0),

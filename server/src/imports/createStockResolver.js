@@ -79,7 +79,9 @@ export async function createStockResolver(client, table, fixedPharmacyCode) {
   const pharmacyIdsByCode = await getPharmacyIdsByCode(client);
   const catalog = {
     productIdsBySku: await getProductIdsBySku(client),
-    productIdsByGtin: await getProductIdsByGtin(client),
+    productIdsByGtin: table.hasColumn('barcode')
+      ? await getProductIdsByGtin(client)
+      : new Map(),
   };
   const namedPharmacyIds = new Set();
   let firstPharmacyLabel;

@@ -1,6 +1,8 @@
 import { parseOpeningHours } from '@calendula/domain/openingHoursText.js';
 import { normalizePhone } from '@calendula/domain/phone.js';
 import { savePharmacies } from '../features/pharmacies/importQueries.js';
+import { getPharmacyIdsByCode } from '../features/stock/importQueries.js';
+import { checkLeadingZeros } from './checkLeadingZeros.js';
 import { PHARMACY_LAYOUT } from './layouts.js';
 import { openTable } from './table/openTable.js';
 import { readRecordGroups } from './table/readRecordGroups.js';
@@ -78,6 +80,10 @@ export async function importPharmacies({ pool }, options) {
       phone: readPhone(table, record),
     };
   });
+  if (!options.isForced) {
+    const storedIdsByKey = await getPharmacyIdsByCode(pool);
+    checkLeadingZeros(table, { groups, keyFieldName: 'code', storedIdsByKey });
+  }
   options.report.assertNoErrors();
 
   options.onProgress({ stage: 'saving', count: pharmacies.length });

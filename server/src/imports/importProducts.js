@@ -1,10 +1,10 @@
 import { saveProducts } from '../features/products/saveProducts.js';
+import { getProductIdsBySku } from '../features/stock/importQueries.js';
+import { checkLeadingZeros } from './checkLeadingZeros.js';
 import { PRODUCT_LAYOUT } from './layouts.js';
 import { openTable } from './table/openTable.js';
 import { readRecordGroups } from './table/readRecordGroups.js';
-import { vacuumTables, runImportTransaction } from './transactions.js';
-
-const CATALOG_TABLE_NAMES = ['products', 'categories', 'search_vocabulary'];
+import { runImportTransaction, vacuumTable } from './transactions.js';
 
 /** 1C exports a product with several barcodes as several rows. */
 function mergeBarcodes(table, records) {
@@ -50,43 +50,50 @@ function createProduct(table, records) {
   };
 }
 
-export async function importProducts({ pool, config }, options) {
-  const { report, onProgress } = options;
-  const table = await openTable(PRODUCT_LAYOUT, options);
-  const groups = [
-    ...(await readRecordGroups(table, 'sku', ['barcodes'])).values(),
-  ];
-  const products = groups.map(records => createProduct(table, records));
-  report.assertNoErrors();
-
-  const imageRecords = groups
+async function attachImages(products, { groups, ...options }) {
+  const records = [...groups.values()]
     .map(([record]) => record)
     .filter(record => record.values.images);
-  if (imageRecords.length > 0) {
-    // Loaded on demand, because sharp is slow to load.
-    const { saveProductImages } = await import('./saveProductImages.js');
-    const imagesBySku = await saveProductImages({
-      ...options,
-      config,
-      table,
-      records: imageRecords,
-    });
-    report.assertNoErrors();
-
-    for (const product of products) {
-      product.images = imagesBySku.get(product.sku) ?? [];
-    }
+  if (records.length === 0) {
+    return;
   }
+
+  // Loaded on demand, because sharp is slow to load.
+  const { saveProductImages } = await import('./saveProductImages.js');
+  const imagesBySku = await saveProductImages({ ...options, records });
+
+  for (const product of products) {
+    product.images = imagesBySku.get(product.sku) ?? [];
+  }
+}
+
+export async function importProducts({ pool, config }, options) {
+  const { isForced, report, onProgress } = options;
+  const table = await openTable(PRODUCT_LAYOUT, options);
+  const groups = await readRecordGroups(table, 'sku', ['barcodes']);
+
+  const products = [...groups.values()].map(records =>
+    createProduct(table, records),
+  );
+  if (!isForced) {
+    const storedIdsByKey = await getProductIdsBySku(pool);
+    checkLeadingZeros(table, { groups, keyFieldName: 'sku', storedIdsByKey });
+  }
+  report.assertNoErrors();
+
+  await attachImages(products, { ...options, config, table, groups });
+  report.assertNoErrors();
 
   onProgress({ stage: 'saving', count: products.length });
   const counts = await runImportTransaction(pool, client =>
     saveProducts(client, products),
   );
-  await vacuumTables(
-    pool,
-    CATALOG_TABLE_NAMES,
-    counts.createdCount + counts.updatedCount,
-  );
+  // saveProducts has already analyzed the columns that search filters on.
+  await vacuumTable(pool, {
+    tableName: 'products',
+    changedRowCount: counts.createdCount + counts.updatedCount,
+    shouldAnalyze: false,
+  });
 
   return counts;
 }

@@ -9,7 +9,7 @@ import { formatIssue } from './createImportReport.js';
 import { createStockResolver } from './createStockResolver.js';
 import { createStockLayout } from './layouts.js';
 import { openTable } from './table/openTable.js';
-import { vacuumTables, runImportTransaction } from './transactions.js';
+import { runImportTransaction, vacuumTable } from './transactions.js';
 
 const MAX_EXAMPLE_COUNT = 10;
 
@@ -88,7 +88,11 @@ export async function importStock({ pool, clock }, options) {
     await applyStockChanges(client, pharmacyIds, now);
     return { ...rowCounts, pharmacyCount: pharmacyIds.length, ...changeCounts };
   });
-  await vacuumTables(pool, ['stock', 'stock_imports'], counts.changedCount);
+  await vacuumTable(pool, {
+    tableName: 'stock',
+    changedRowCount: counts.changedCount,
+    shouldAnalyze: true,
+  });
 
   return counts;
 }

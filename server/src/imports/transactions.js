@@ -12,11 +12,15 @@ export function runImportTransaction(pool, operation) {
   });
 }
 
-/** Restores index-only scans and the planner's statistics after a large change has committed. */
-export async function vacuumTables(pool, tableNames, changedRowCount) {
+/** Restores index-only scans after a large change has committed, and with `shouldAnalyze` the planner's statistics. */
+export async function vacuumTable(
+  pool,
+  { tableName, changedRowCount, shouldAnalyze },
+) {
   if (changedRowCount >= MIN_CHANGED_ROWS_TO_VACUUM) {
+    // Truncation would take a lock that blocks readers.
     await pool.query(
-      `VACUUM (ANALYZE, TRUNCATE false) ${tableNames.join(', ')}`,
+      `VACUUM (ANALYZE ${shouldAnalyze}, TRUNCATE false) ${tableName}`,
     );
   }
 }

@@ -24,7 +24,7 @@ export function getProductIdsBySku(client) {
 export function getProductIdsByGtin(client) {
   return queryMap(
     client,
-    `SELECT gtin, coalesce(array_agg(id) FILTER (WHERE active), array_agg(id))
+    `SELECT gtin, coalesce(json_agg(id) FILTER (WHERE active), json_agg(id))
      FROM products, unnest(barcodes) AS gtin
      GROUP BY gtin`,
   );

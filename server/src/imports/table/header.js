@@ -17,37 +17,45 @@ function normalizeHeader(header) {
     .replace(/[^\p{L}\p{N}№%]/gu, '');
 }
 
-function findColumnIndexes(headers, field, explicitHeader) {
-  const columnNumber = Number(/^#(\d+)$/.exec(explicitHeader)?.[1]);
-  if (columnNumber) {
-    return headers[columnNumber - 1] ? [columnNumber - 1] : [];
-  }
-
-  const names = (
-    explicitHeader === undefined
-      ? [field.name, ...field.headers]
-      : [explicitHeader]
-  ).map(normalizeHeader);
+function findIndexes(headers, names) {
   return headers.flatMap((header, index) =>
     header && names.includes(header) ? [index] : [],
   );
 }
 
+function findExplicitIndexes(cells, explicitHeader) {
+  const columnNumber = Number(/^#(\d+)$/.exec(explicitHeader)?.[1]);
+  if (columnNumber) {
+    return cells[columnNumber - 1] ? [columnNumber - 1] : [];
+  }
+
+  // An exact match tells «Цена» from «Цена, руб.».
+  const exactIndexes = findIndexes(cells, [explicitHeader]);
+  return exactIndexes.length > 0
+    ? exactIndexes
+    : findIndexes(cells.map(normalizeHeader), [
+        normalizeHeader(explicitHeader),
+      ]);
+}
+
 /** Matches one row against the layout, as if it were the header. */
-function matchRow(cells, { fields, keyFieldNames }, explicitHeaders) {
+function matchRow(row, { fields, keyFieldNames }, explicitHeaders) {
+  const cells = row.map(cell => String(cell).trim());
   const headers = cells.map(normalizeHeader);
   const isExplicit = field => Boolean(explicitHeaders[field.name]);
-  const findIndexes = field =>
-    findColumnIndexes(headers, field, explicitHeaders[field.name]);
-  const explicitIndexes = fields.filter(isExplicit).flatMap(findIndexes);
+  const findFieldIndexes = field =>
+    field.name in explicitHeaders
+      ? findExplicitIndexes(cells, explicitHeaders[field.name])
+      : findIndexes(headers, field.normalizedHeaders);
+  const explicitIndexes = fields.filter(isExplicit).flatMap(findFieldIndexes);
 
   const columns = fields.flatMap(field =>
-    findIndexes(field)
+    findFieldIndexes(field)
       .filter(index => isExplicit(field) || !explicitIndexes.includes(index))
       .map(index => ({
         field,
         index,
-        header: String(cells[index]).trim(),
+        header: cells[index],
         isKey: keyFieldNames.includes(field.name),
       })),
   );
@@ -144,12 +152,16 @@ function assertOneSheet(candidates) {
 export function findHeader(sources, layout, explicitHeaders) {
   assertKnownFields(layout, explicitHeaders);
 
+  const fields = layout.fields.map(field => ({
+    ...field,
+    normalizedHeaders: [field.name, ...field.headers].map(normalizeHeader),
+  }));
   const candidates = sources
     .flatMap(source =>
       source.firstRows.map((cells, index) => ({
         source,
         rowNumber: index + 1,
-        ...matchRow(cells, layout, explicitHeaders),
+        ...matchRow(cells, { ...layout, fields }, explicitHeaders),
       })),
     )
     .filter(({ cells }) => cells.some(Boolean))

@@ -78,6 +78,13 @@ async function* readBatches(file, dialect) {
   }
 }
 
+/** Splitting at LF also reads CRLF and a mix of the two, since cells are trimmed. */
+function detectNewline(text) {
+  return text.split(/\r(?![\r\n])/).length > text.split('\n').length
+    ? '\r'
+    : '\n';
+}
+
 /** Returns the file's reading under each delimiter that it may have. The header decides between them. */
 export async function listCsvSources(file) {
   const texts = file.readText();
@@ -85,11 +92,7 @@ export async function listCsvSources(file) {
   await texts.return();
 
   const declaredDelimiter = /^"?sep=(.)/i.exec(firstText)?.[1];
-  // Splitting at LF also reads CRLF and mixed line breaks, since cells are trimmed.
-  const newline =
-    firstText.split('\r').length > 2 * firstText.split('\n').length - 1
-      ? '\r'
-      : '\n';
+  const newline = detectNewline(firstText);
 
   return (declaredDelimiter ? [declaredDelimiter] : DELIMITERS).map(
     delimiter => ({

@@ -126,6 +126,7 @@ export async function openTable(
 
   return {
     readBatches: () => readRecordBatches(header, { report, onProgress }),
+    hasColumn: fieldName => columnsByFieldName.has(fieldName),
     getCellText: (record, fieldName) =>
       record.cells[columnsByFieldName.get(fieldName).index],
     addError: (record, fieldName, message) =>

@@ -8,7 +8,11 @@ const MAX_BARCODE_COUNT = 100;
 const NO_BARCODE_PATTERN = /^(нет|б\/шк?|без штрих-?кода|0+)$/i;
 
 function splitBarcodes(text) {
-  return text
+  if (/^\d+$/.test(text)) {
+    return [text];
+  }
+
+  return unwrapIdentifier(text)
     .replace(/[.,]0{1,3}$/, '')
     .split(/[,;|/\n]/)
     .flatMap(part => {
@@ -21,9 +25,7 @@ function splitBarcodes(text) {
 
 /** Reads a list of barcodes as `{gtins, invalidBarcodes}`; the latter have a wrong check digit or length. */
 export function parseBarcodes(text) {
-  const barcodes = NO_BARCODE_PATTERN.test(text)
-    ? []
-    : splitBarcodes(unwrapIdentifier(text));
+  const barcodes = NO_BARCODE_PATTERN.test(text) ? [] : splitBarcodes(text);
   if (barcodes.length > MAX_BARCODE_COUNT) {
     throw new ValueError(
       `has ${barcodes.length} barcodes; the limit is ${MAX_BARCODE_COUNT}`,

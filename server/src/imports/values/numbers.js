@@ -1,11 +1,11 @@
 import { KOPECKS_PER_RUBLE } from '@calendula/domain/money.js';
 import { MAX_PRICE_KOPECKS } from '@calendula/domain/schemas/common.js';
 import { MAX_STOCK_QTY } from '@calendula/domain/schemas/stock.js';
-import { ValueError } from './text.js';
+import { assertNoScientificNotation, ValueError } from './text.js';
 
 const CURRENCY_PATTERN = /^(₽|rub)\s*|\s*(₽|руб(ль|ля|лей)?|р|rub|rur)\.?$/i;
 const PACK_UNIT_PATTERN = /\s*(шт|уп|упак)\.?$/i;
-const NEGATIVE_PATTERN = /^[-−–]\s?(.+)$|^\((.+)\)$/;
+const NEGATIVE_PATTERN = /^[-−–]\s?(.+)$|^\((.+)\)$|^(.+)-$/;
 const AMBIGUOUS_SEPARATOR_PATTERN = /^\+?[1-9]\d{0,2}([.,])\d{3}$/;
 const MAX_NUMBER_LENGTH = 40;
 
@@ -17,40 +17,54 @@ const NUMBER_PATTERNS = [
   /^(\d{1,3}(?:\.\d{3})+)(?:,(\d+))?$/,
 ];
 
-function removeUnit(text, unitPattern) {
-  if (text.length > MAX_NUMBER_LENGTH) {
-    throw new ValueError('is not a number');
-  }
-  return text.replace(unitPattern, '');
-}
-
-/** Returns `{isNegative, integer, fractionDigits}`. A single comma or point is the decimal separator. */
-function parseDecimal(text) {
-  const unsignedText = text.replace(NEGATIVE_PATTERN, '$1$2');
-
+function matchDecimal(unsignedText, isNegative) {
   for (const pattern of NUMBER_PATTERNS) {
     const match = pattern.exec(unsignedText);
     if (match) {
       return {
-        isNegative: unsignedText !== text,
+        isNegative,
         integer: Number(match[1].replace(/\D/g, '')),
         fractionDigits: match[2] ?? '',
+        unsignedText,
       };
     }
   }
-  throw new ValueError('is not a number');
+  return null;
+}
+
+/** Returns `{isNegative, integer, fractionDigits, unsignedText}`. A single comma or point is the decimal separator. */
+function parseDecimal(text, unitPattern) {
+  if (text.length > MAX_NUMBER_LENGTH) {
+    throw new ValueError('is not a number');
+  }
+
+  const plainDecimal = matchDecimal(text, false);
+  if (plainDecimal) {
+    return plainDecimal;
+  }
+
+  assertNoScientificNotation(text);
+  const signedText = text.replace(unitPattern, '');
+  const unsignedText = signedText.replace(NEGATIVE_PATTERN, '$1$2$3');
+  const decimal = matchDecimal(unsignedText, unsignedText !== signedText);
+  if (!decimal) {
+    throw new ValueError('is not a number');
+  }
+  return decimal;
 }
 
 /** Reads rubles as kopecks. */
 export function parsePrice(text) {
-  const amountText = removeUnit(text, CURRENCY_PATTERN);
-  if (AMBIGUOUS_SEPARATOR_PATTERN.test(amountText)) {
+  const { isNegative, integer, fractionDigits, unsignedText } = parseDecimal(
+    text,
+    CURRENCY_PATTERN,
+  );
+  if (AMBIGUOUS_SEPARATOR_PATTERN.test(unsignedText)) {
     throw new ValueError(
       'is ambiguous: the separator may mark thousands or a fraction; write the price with two decimals, as in "1234,00" or "1,23"',
     );
   }
 
-  const { isNegative, integer, fractionDigits } = parseDecimal(amountText);
   if (Number(fractionDigits.slice(2)) > 0) {
     throw new ValueError(
       'has a fraction of a kopeck; round it to two decimals',
@@ -73,9 +87,7 @@ export function parsePrice(text) {
 
 /** Reads the number of whole packs: rounded down, and 0 if negative. */
 export function parseQuantity(text) {
-  const { isNegative, integer } = parseDecimal(
-    removeUnit(text, PACK_UNIT_PATTERN),
-  );
+  const { isNegative, integer } = parseDecimal(text, PACK_UNIT_PATTERN);
   const qty = isNegative ? 0 : integer;
 
   if (qty > MAX_STOCK_QTY) {
@@ -93,9 +105,7 @@ export function hasConflictingSeparators(qtyText, priceText) {
 }
 
 export function parseDegrees(text) {
-  const { isNegative, integer, fractionDigits } = parseDecimal(
-    removeUnit(text, /°$/),
-  );
+  const { isNegative, integer, fractionDigits } = parseDecimal(text, /°$/);
 
   return Number(`${isNegative ? '-' : ''}${integer}.${fractionDigits}`);
 }

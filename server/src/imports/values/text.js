@@ -8,7 +8,7 @@ const FALSE_WORDS = ['нет', 'н', 'ложь', 'no', 'n', 'false', '0'];
 
 const EXCEL_ERROR_PATTERN = /^#(#+|N\/A|Н\/Д|[\p{Lu}/0]+[!?])$/u;
 const SCIENTIFIC_NOTATION_PATTERN = /\b\d([.,]\d+E\+?|E\+)\d+\b/i;
-const CONTROL_CHARACTER_PATTERN = /[^\P{Cc}\s]|\p{Cs}/u;
+const CONTROL_CHARACTER_PATTERN = /[^\t-\r -~\u00A0-\uFFFD]/;
 // U+FFFD, and the Serbian letters that UTF-8 or CP866 text turns into when it is read as Windows-1251.
 const MISDECODED_PATTERN = /[\uFFFDЂђЃѓЅѕЈјЉљЊњЋћЌќЏџ]/;
 
@@ -22,7 +22,7 @@ export function assertUndamagedText(text) {
   if (CONTROL_CHARACTER_PATTERN.test(text)) {
     throw new ValueError('contains a control character');
   }
-  if (MISDECODED_PATTERN.test(text)) {
+  if (MISDECODED_PATTERN.test(text) || !text.isWellFormed()) {
     throw new ValueError(
       'has a damaged or unsupported encoding; save the file as UTF-8',
     );
@@ -37,7 +37,10 @@ export function createMultilineParser(maxLength) {
         `has ${text.length} characters; the limit is ${maxLength}`,
       );
     }
-    return text.replace(/\r\n?/g, '\n').normalize();
+    // Combining accents, as in a «й» typed on macOS, are composed.
+    return /[\u0300-\u036F\r]/.test(text)
+      ? text.replace(/\r\n?/g, '\n').normalize()
+      : text;
   };
 }
 
@@ -48,13 +51,17 @@ export function createLineParser(maxLength) {
   return text => parseMultiline(text.replace(/\s{2,}|[^\S ]/g, ' '));
 }
 
-/** Undoes what spreadsheets do to identifiers: `="007"`, `'007`, and 1C's digit groups. */
-export function unwrapIdentifier(text) {
+export function assertNoScientificNotation(text) {
   if (SCIENTIFIC_NOTATION_PATTERN.test(text)) {
     throw new ValueError(
-      'Excel turned it into scientific notation and lost digits; format the column as Text and export it again from the source',
+      'Excel turned it into scientific notation, which loses digits; format the column as Text and export it again from the source',
     );
   }
+}
+
+/** Undoes what spreadsheets do to identifiers: `="007"`, `'007`, and 1C's digit groups. */
+export function unwrapIdentifier(text) {
+  assertNoScientificNotation(text);
 
   return /^\d{1,3}([\u00A0\u202F]\d{3})+$/.test(text)
     ? text.replace(/\s/g, '')
@@ -64,7 +71,9 @@ export function unwrapIdentifier(text) {
 const parseCodeLine = createLineParser(MAX_CODE_LENGTH);
 
 export function parseCode(text) {
-  return parseCodeLine(unwrapIdentifier(text));
+  const isPlain = text.length <= MAX_CODE_LENGTH && /^[\w-]+$/.test(text);
+
+  return isPlain ? text : parseCodeLine(unwrapIdentifier(text));
 }
 
 export function createBooleanParser({ trueWords = [], falseWords = [] } = {}) {
