@@ -55,14 +55,15 @@ async function maintainConnection({
     socket.connect();
 
     const [{ payload }] = await rejection;
-    if (payload.isTokenRejected) {
-      await pause(apiClient.refreshTokens(token));
-    }
-
     if (clock.getNow() - openedAt >= STABLE_CONNECTION_MS) {
       retryCount = 0;
     }
     await delay(calculateBackoffDelay(retryCount));
+
+    // After the delay, so that an account deletion is answered before it looks like an expired session.
+    if (payload.isTokenRejected) {
+      await pause(apiClient.refreshTokens(token));
+    }
   }
 }
 

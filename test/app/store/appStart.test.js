@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { signOut } from '../../../src/redux/thunks/sessionThunks';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';
 
@@ -22,4 +23,31 @@ test('restarts on the home tab, in the chosen language', async () => {
 
   expect(restartedApp.getRoute().name).toBe('HomeTab');
   expect(await screen.findByRole('tab', { name: 'Profile' })).toBeOnTheScreen();
+});
+
+test("sign-out closes the account's screens", async () => {
+  const customer = await server.createTestCustomer();
+  const app = await renderApp({
+    server,
+    customer,
+    route: { name: 'ProfileTab' },
+  });
+
+  await act(() => app.dispatch(signOut()));
+
+  expect(app.getRoute().name).toBe('HomeTab');
+});
+
+test('a session that the server ended opens sign-in', async () => {
+  const customer = await server.createTestCustomer();
+  const app = await renderApp({
+    server,
+    customer,
+    route: { name: 'ProfileTab' },
+  });
+  await app.waitForSocket();
+
+  await customer.api.post('/auth/sign-out');
+
+  await waitFor(() => expect(app.getRoute().name).toBe('SignIn'));
 });

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { baseApi } from '../../../src/api/baseApi';
 import { cartApi } from '../../../src/api/cartApi';
+import '../../../src/api/loyaltyApi';
 import { ordersApi } from '../../../src/api/ordersApi';
+import '../../../src/api/pharmaciesApi';
 import {
   createErrorResponse,
   hangRequest,
@@ -132,6 +134,21 @@ test('keeps every stored value under 1 MB', async () => {
   );
   expect(Math.max(...sizes)).toBeLessThan(1_000_000);
 });
+
+test.each(['getLoyaltyCard', 'getPharmacies'])(
+  'never evicts %s',
+  async endpointName => {
+    const { customer } = await server.createPickupFixture();
+    const app = await startStore({ server, customer });
+    const endpoint = baseApi.endpoints[endpointName];
+    const expected = await loadQuery(app, endpoint).unwrap();
+    await loadTexts(app, [1, 2, 3, 4, 5, 6], LARGE_TEXT);
+
+    const { data } = await loadQuery(await restartOffline(app), endpoint);
+
+    expect(data).toEqual(expected);
+  },
+);
 
 test('an active order that was never opened keeps its pickup code when the cache overflows', async () => {
   const fixture = await server.createPickupFixture();

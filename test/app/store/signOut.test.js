@@ -19,7 +19,7 @@ import { fillCart, loadQuery } from '../support/storeActions';
 
 const server = setUpTestServer();
 const { getOrder, getOrders } = ordersApi.endpoints;
-const { getAddresses, updateMe } = usersApi.endpoints;
+const { confirmDeletion, getAddresses, updateMe } = usersApi.endpoints;
 
 async function startWithAccountData() {
   const fixture = await server.createPickupFixture({ name: 'Инсулин' });
@@ -57,6 +57,15 @@ test.each([
     ({ app }) => {
       app.goOffline();
       return app.dispatch(signOut());
+    },
+  ],
+  [
+    'a confirmed deletion',
+    ({ app }) => {
+      app.interceptRequests(
+        matchRequests('POST /me/delete-confirm', () => Response.json({})),
+      );
+      return app.dispatch(confirmDeletion.initiate({ code: '123456' }));
     },
   ],
   [
