@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import Badge from '../view/Badge';
+import { hasPromoPrice } from './hasPromoPrice';
 
-/** Drawn only if the promo price is the one that the cart charges. */
 export default function DiscountBadge({ product, style }) {
   const { t } = useTranslation();
-  const { priceKopecks, promoPriceKopecks, finalPriceKopecks } = product;
+  const { priceKopecks, finalPriceKopecks } = product;
   const percent = Math.round((1 - finalPriceKopecks / priceKopecks) * 100);
 
-  if (promoPriceKopecks !== finalPriceKopecks || percent === 0) {
+  if (!hasPromoPrice(product) || percent === 0) {
     return null;
   }
 

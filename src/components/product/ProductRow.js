@@ -12,7 +12,7 @@ import Card from '../view/Card';
 import AddToCartButton from './AddToCartButton';
 import AvailabilityBadge from './AvailabilityBadge';
 import DiscountBadge from './DiscountBadge';
-import Price from './Price';
+import ListPrice from './ListPrice';
 import ProductImage from './ProductImage';
 import ProductLink from './ProductLink';
 
@@ -54,11 +54,7 @@ function ProductRow({ product, pharmacyId }) {
         {windowWidth >= MIN_WINDOW_WIDTH_FOR_INDENT && (
           <View style={styles.indent} />
         )}
-        <Price
-          priceKopecks={product.finalPriceKopecks}
-          oldPriceKopecks={product.priceKopecks}
-          style={styles.price}
-        />
+        <ListPrice product={product} style={styles.price} />
         <AddToCartButton product={product} style={styles.button} />
       </View>
     </Card>
@@ -68,7 +64,7 @@ function ProductRow({ product, pharmacyId }) {
 export default memo(ProductRow);
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingHorizontal: spacing.md },
+  card: { gap: spacing.sm, paddingHorizontal: spacing.md },
   summary: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: spacing.xxs },
   badges: {

@@ -14,7 +14,7 @@ import useWrite from '../../hooks/useWrite';
 import { changeFavoritePharmacy } from '../../redux/thunks/sessionThunks';
 import { colors } from '../../styles/colors';
 
-const MAX_OPTION_COUNT = 4;
+const MAX_OPTION_COUNT = 3;
 
 /** Offers the nearest pharmacies as the favorite that the stock filter needs. */
 export default function FavoritePharmacyOptions({ filters, onDone }) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AddToCartButton from '../../components/product/AddToCartButton';
 import DiscountBadge from '../../components/product/DiscountBadge';
-import Price from '../../components/product/Price';
+import ListPrice from '../../components/product/ListPrice';
 import ProductImage from '../../components/product/ProductImage';
 import ProductLink from '../../components/product/ProductLink';
 import AppText from '../../components/view/AppText';
@@ -32,11 +32,7 @@ function ProductCard({ product }) {
         {product.rx && <Badge label={t('product.rx')} tone="info" />}
         <DiscountBadge product={product} style={styles.discount} />
       </ProductLink>
-      <Price
-        variant="subtitle"
-        priceKopecks={product.finalPriceKopecks}
-        oldPriceKopecks={product.priceKopecks}
-      />
+      <ListPrice product={product} variant="subtitle" />
       <AddToCartButton product={product} />
     </Card>
   );

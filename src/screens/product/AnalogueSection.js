@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/view/AppText';
-import QueryState from '../../components/view/QueryState';
 import AnalogueNote from './AnalogueNote';
 import AnalogueRow from './AnalogueRow';
 import ProductSection from './ProductSection';
-import SectionSkeleton from './SectionSkeleton';
+import SectionState from './SectionState';
 
 const MAX_ROW_COUNT = 4;
 
@@ -22,7 +21,7 @@ export default function AnalogueSection({ product, pharmacyId, query }) {
 
   return (
     <ProductSection title={t('product.analogues.title')} action={action}>
-      <QueryState isCompact query={query} skeleton={<SectionSkeleton />}>
+      <SectionState query={query}>
         {analogues =>
           analogues.length === 0 ? (
             <AppText color="textSecondary">
@@ -42,7 +41,7 @@ export default function AnalogueSection({ product, pharmacyId, query }) {
             </View>
           )
         }
-      </QueryState>
+      </SectionState>
     </ProductSection>
   );
 }

@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Price from '../../components/product/Price';
+import { hasPromoPrice } from '../../components/product/hasPromoPrice';
 import AppText from '../../components/view/AppText';
 import usePharmacy from '../../hooks/usePharmacy';
 import { formatDayMonth } from '../../utils/formatDate';
 
-function describeDiscount(
-  t,
-  { priceKopecks, promoPriceKopecks, promoEndsAt, finalPriceKopecks },
-) {
-  if (finalPriceKopecks === promoPriceKopecks) {
-    return t('product.promoEnd', { date: formatDayMonth(promoEndsAt) });
+function describeDiscount(t, product) {
+  if (hasPromoPrice(product)) {
+    return t('product.promoEnd', { date: formatDayMonth(product.promoEndsAt) });
   }
 
-  return finalPriceKopecks < priceKopecks ? t('product.cardPrice') : null;
+  return product.finalPriceKopecks < product.priceKopecks
+    ? t('product.cardPrice')
+    : null;
 }
 
 /** The price, with the reason for a discount and the pharmacy that it applies to. */

@@ -7,7 +7,7 @@ import {
 } from '@calendula/domain/productLabels.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import ValueRow from '../../components/view/ValueRow';
+import FactRow from './FactRow';
 
 const FORMATTERS_BY_FIELD = {
   activeIngredient: formatIngredient,
@@ -29,7 +29,7 @@ export default function ProductFacts({ product }) {
   return (
     <View>
       {facts.map(({ field, value }) => (
-        <ValueRow
+        <FactRow
           key={field}
           label={t(`product.facts.${field}`)}
           value={value}

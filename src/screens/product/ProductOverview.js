@@ -13,6 +13,8 @@ import ProductFacts from './ProductFacts';
 import ProductGallery from './ProductGallery';
 import ProductSection from './ProductSection';
 
+const MAX_TITLE_LENGTH = 60;
+
 export default function ProductOverview({ product, pharmacyId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -22,7 +24,12 @@ export default function ProductOverview({ product, pharmacyId }) {
     <ProductSection style={styles.section}>
       <ProductGallery product={product} />
       <View>
-        <AppText selectable variant="title">
+        <AppText
+          selectable
+          variant={
+            product.name.length > MAX_TITLE_LENGTH ? 'subtitle' : 'title'
+          }
+        >
           {product.name}
         </AppText>
         {Boolean(details) && <AppText color="textSecondary">{details}</AppText>}
@@ -64,7 +71,7 @@ export default function ProductOverview({ product, pharmacyId }) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm, paddingTop: 0 },
+  section: { gap: spacing.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   priceRow: {
     flexDirection: 'row',

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import EmptyState from '../../components/view/EmptyState';
 import QueryState from '../../components/view/QueryState';
 import Screen from '../../components/view/Screen';
 import ScreenHeader from '../../components/view/ScreenHeader';
+import { colors } from '../../styles/colors';
 import ProductDetails from './ProductDetails';
 import ProductFooter from './ProductFooter';
 import ProductSkeleton from './ProductSkeleton';
@@ -15,7 +17,12 @@ export default function ProductScreen({ navigation, route: { params } }) {
 
   return (
     <Screen
-      header={<ScreenHeader title={product?.name ?? t('product.title')} />}
+      header={
+        <ScreenHeader
+          title={product?.name ?? t('product.title')}
+          style={styles.header}
+        />
+      }
       footer={product && <ProductFooter product={product} />}
     >
       {page.isMissing ? (
@@ -37,3 +44,7 @@ export default function ProductScreen({ navigation, route: { params } }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { borderBottomWidth: 1, borderBottomColor: colors.divider },
+});

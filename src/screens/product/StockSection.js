@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import QueryState from '../../components/view/QueryState';
 import ProductSection from './ProductSection';
-import SectionSkeleton from './SectionSkeleton';
+import SectionState from './SectionState';
 import StockAvailabilityList from './StockAvailabilityList';
 import useStockOffers from './useStockOffers';
 
@@ -25,7 +24,7 @@ export default function StockSection({ product, stockQuery }) {
 
   return (
     <ProductSection title={t('product.stock.title')} action={action}>
-      <QueryState isCompact query={query} skeleton={<SectionSkeleton />}>
+      <SectionState query={query}>
         {() => (
           <StockAvailabilityList
             offers={offers}
@@ -34,7 +33,7 @@ export default function StockSection({ product, stockQuery }) {
             onMinQtyChange={setMinQty}
           />
         )}
-      </QueryState>
+      </SectionState>
     </ProductSection>
   );
 }

@@ -27,7 +27,7 @@ export default function CameraPreview({ cameraAccess, onCodeScanned }) {
         <IconButton
           role="switch"
           aria-checked={isTorchOn}
-          icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
+          icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
           variant={isTorchOn ? 'primary' : 'surface'}
           size={sizes.button}
           label={t('scanner.torch')}
