@@ -32,8 +32,7 @@ const map = createLeafletMap('map', {
   attributionControl: false,
 });
 
-createBaseLayer(document.getElementById('tiles').textContent).addTo(map);
-
+const baseLayer = createBaseLayer(document.getElementById('tiles').textContent);
 const viewport = createViewport(map, view =>
   sendEvent({ type: 'viewChanged', ...view }),
 );
@@ -50,7 +49,11 @@ map.on('click', ({ latlng }) =>
 
 subscribeToCommands({
   setPadding: viewport.setPadding,
-  setView: viewport.setView,
+  // Tiles wait for the first view, so that the city is not drawn only to be replaced.
+  setView(view) {
+    viewport.setView(view);
+    baseLayer.addTo(map);
+  },
   changeZoom: viewport.changeZoom,
   ...markerLayer,
   ...overlays,

@@ -12,7 +12,7 @@ const SELECTED_Z_INDEX_OFFSET = 1000;
 const CLUSTER_OPTIONS = {
   // With Leaflet's tile size as the extent, the radius is in pixels.
   extent: 256,
-  radius: 48,
+  radius: 58,
   maxZoom: 16,
   map: ({ stock }) => ({
     toneIndex: TONES_BY_PRIORITY.indexOf(stock?.tone ?? 'accent'),

@@ -6,7 +6,7 @@ import {
 import { baseApi } from './baseApi';
 import { getListItems } from './pagination';
 
-export const pharmaciesApi = baseApi.injectEndpoints({
+const pharmaciesApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getPharmacies: build.query({
       query: () => ({

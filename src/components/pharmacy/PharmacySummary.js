@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectFavoritePharmacyId } from '../../redux/slices/sessionSlice';
 import { sizes, spacing } from '../../styles/layout';
-import Price from '../product/Price';
 import AppText from '../view/AppText';
 import Icon from '../view/Icon';
 import MetroLabel from './MetroLabel';
 import OpeningStatus from './OpeningStatus';
 import StockBadge from './StockBadge';
+import StockPrice from './StockPrice';
 import StockTimestamp from './StockTimestamp';
 
 /** `stock` is the pharmacy's stock row for the product in context, if there is one. */
@@ -29,14 +29,7 @@ export default function PharmacySummary({ pharmacy, stock, style }) {
             </View>
           )}
         </View>
-        {stock?.qty > 0 && (
-          <Price
-            isInline
-            priceKopecks={stock.finalPriceKopecks}
-            oldPriceKopecks={stock.priceKopecks}
-            variant="subtitle"
-          />
-        )}
+        {stock && <StockPrice stock={stock} />}
       </View>
       <MetroLabel pharmacy={pharmacy} />
       <View style={styles.row}>

@@ -14,7 +14,7 @@ export default function HoursRow({
 
   return (
     <View accessible style={[styles.row, isHighlighted && styles.highlighted]}>
-      <View style={styles.labels}>
+      <View style={styles.cell}>
         <AppText variant="bodyLarge" weight={weight}>
           {label}
         </AppText>
@@ -29,6 +29,7 @@ export default function HoursRow({
         weight={weight}
         color={intervals.length > 0 ? 'text' : 'textSecondary'}
         align="right"
+        style={styles.cell}
       >
         {formatIntervals(intervals, '\n')}
       </AppText>
@@ -47,5 +48,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   highlighted: { backgroundColor: colors.accentTint },
-  labels: { flexGrow: 1 },
+  cell: { flexGrow: 1 },
 });

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import StockBadge from '../../components/pharmacy/StockBadge';
-import StockTimestamp from '../../components/pharmacy/StockTimestamp';
 import Badge from '../../components/view/Badge';
 import useOpeningStatus from '../../hooks/useOpeningStatus';
 import { selectFavoritePharmacyId } from '../../redux/slices/sessionSlice';
 import { spacing } from '../../styles/layout';
 
-export default function PharmacyBadges({ pharmacy, stock }) {
+export default function PharmacyBadges({ pharmacy }) {
   const { t } = useTranslation();
   const { label, tone } = useOpeningStatus(pharmacy);
   const isFavorite = useSelector(selectFavoritePharmacyId) === pharmacy.id;
@@ -16,9 +14,7 @@ export default function PharmacyBadges({ pharmacy, stock }) {
   return (
     <View style={styles.badges}>
       <Badge label={label} tone={tone} />
-      {stock && <StockBadge qty={stock.qty} />}
-      {stock && <StockTimestamp stock={stock} />}
-      {isFavorite && !stock && (
+      {isFavorite && (
         <Badge label={t('pharmacies.favorite.badge')} tone="accent" />
       )}
     </View>

@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import FavoriteButton from '../../components/pharmacy/FavoriteButton';
 import MetroLabel from '../../components/pharmacy/MetroLabel';
-import StockBadge from '../../components/pharmacy/StockBadge';
-import StockTimestamp from '../../components/pharmacy/StockTimestamp';
 import AppText from '../../components/view/AppText';
 import Card from '../../components/view/Card';
 import ListCard from '../../components/view/ListCard';
@@ -16,6 +14,7 @@ import { spacing } from '../../styles/layout';
 import PharmacyBadges from './PharmacyBadges';
 import ProductBar from './ProductBar';
 import SpecialHoursCard from './SpecialHoursCard';
+import StockRow from './StockRow';
 import WeekHoursCard from './WeekHoursCard';
 
 export default function PharmacyDetails({
@@ -45,8 +44,7 @@ export default function PharmacyDetails({
       {product && (
         <Card style={styles.card}>
           <ProductBar product={product} />
-          <StockBadge qty={pharmacy.stock.qty} />
-          <StockTimestamp stock={pharmacy.stock} />
+          <StockRow stock={pharmacy.stock} />
         </Card>
       )}
       <SpecialHoursCard pharmacy={pharmacy} />

@@ -10,6 +10,7 @@ import StockLegend from './StockLegend';
 
 const CHIP_ROW_HEIGHT = sizes.touchTarget + spacing.xs;
 const MIN_HEIGHT_FOR_WEEK_STRIP = 500;
+const MIN_HEIGHT_FOR_OVERLAYS = 190;
 
 function createMarker(t, { id, lat, lng, name, address, stock }) {
   const marker = { id, lat, lng, label: `${name}, ${address}`, stock: null };
@@ -42,6 +43,10 @@ export default function PharmacyMap({
   const [mapHeight, setMapHeight] = useState(Infinity);
   const [sheetHeight, setSheetHeight] = useState(0);
   const { view, selectedPharmacy, selectPharmacy, showPoint } = focus;
+  const coveredHeight = selectedPharmacy ? sheetHeight : 0;
+  // In a narrow strip above the sheet, the chips and the legend would cover the marker.
+  const hasOverlays =
+    !selectedPharmacy || mapHeight - sheetHeight >= MIN_HEIGHT_FOR_OVERLAYS;
 
   const markers = useMemo(
     () => pharmacies.map(pharmacy => createMarker(t, pharmacy)),
@@ -63,15 +68,17 @@ export default function PharmacyMap({
         view={view}
         markers={markers}
         selectedId={selectedPharmacy?.id}
-        topPadding={CHIP_ROW_HEIGHT}
-        bottomPadding={selectedPharmacy ? sheetHeight : 0}
-        legend={hasStock && <StockLegend />}
+        topPadding={hasOverlays ? CHIP_ROW_HEIGHT : 0}
+        bottomPadding={coveredHeight}
+        legend={hasStock && hasOverlays && <StockLegend />}
         locateLabel={t('pharmacies.map.locate')}
         onLocate={showPoint}
         onMapPress={() => handleSelect(null)}
         onMarkerPress={handleSelect}
       />
-      {isActive && <View style={styles.chips}>{filterChips}</View>}
+      {isActive && hasOverlays && (
+        <View style={styles.chips}>{filterChips}</View>
+      )}
       {isActive && pharmacies.length === 0 && (
         <Notice
           tone="accent"

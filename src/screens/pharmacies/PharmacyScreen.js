@@ -25,7 +25,7 @@ export default function PharmacyScreen({ navigation, route }) {
         pharmacy && (
           <StickyFooter>
             <PharmacyActions
-              pharmacy={pharmacy}
+              phone={pharmacy.phone}
               onOrder={() => orderHere(pharmacyId)}
             />
           </StickyFooter>

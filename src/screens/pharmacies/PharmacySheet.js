@@ -10,6 +10,7 @@ import { sizes, spacing } from '../../styles/layout';
 import MapSheet from './MapSheet';
 import PharmacyActions from './PharmacyActions';
 import PharmacyBadges from './PharmacyBadges';
+import StockRow from './StockRow';
 import TodayHours from './TodayHours';
 import WeekStrip from './WeekStrip';
 
@@ -55,10 +56,11 @@ export default function PharmacySheet({
         </AppPressable>
         <FavoriteButton pharmacyId={pharmacy.id} />
       </View>
-      <PharmacyBadges pharmacy={pharmacy} stock={pharmacy.stock} />
+      <PharmacyBadges pharmacy={pharmacy} />
       {hasKnownHours(pharmacy) && <Hours pharmacy={pharmacy} />}
+      {pharmacy.stock && <StockRow stock={pharmacy.stock} />}
       <PharmacyActions
-        pharmacy={pharmacy}
+        phone={pharmacy.phone}
         isCompact={isCompact}
         onOrder={onOrder}
       />

@@ -1,3 +1,4 @@
+import { formatProductDetails } from '@calendula/domain/productLabels.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ProductImage from '../../components/product/ProductImage';
@@ -9,9 +10,7 @@ const IMAGE_SIZE = 40;
 
 export default function ProductBar({ product, onClear, style }) {
   const { t } = useTranslation();
-  const details = [product.form, product.dosage, product.packSize]
-    .filter(Boolean)
-    .join(', ');
+  const details = formatProductDetails(product);
 
   return (
     <View style={[styles.bar, style]}>
