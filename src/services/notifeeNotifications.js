@@ -1,4 +1,8 @@
-import { AndroidStyle, AndroidVisibility } from '@notifee/react-native';
+import {
+  AndroidImportance,
+  AndroidStyle,
+  AndroidVisibility,
+} from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { colors } from '../styles/colors';
 
@@ -36,6 +40,8 @@ export function createNotifeeNotification({
     data,
     android: {
       channelId,
+      // Android 7 has no channels and takes the importance from here.
+      importance: AndroidImportance.HIGH,
       smallIcon: 'ic_notification',
       color: colors.accentText,
       visibility: AndroidVisibility.PRIVATE,
