@@ -6,6 +6,13 @@ import writeExcelFile from 'write-excel-file/node';
 import { runImport } from '../../server/src/imports/runImport.js';
 import { setUpTestServer } from './setUpTestServer.js';
 
+const RESET_QUERY = `
+  DELETE FROM stock;
+  DELETE FROM stock_imports;
+  DELETE FROM products;
+  DELETE FROM pharmacies;
+  DELETE FROM service_area`;
+
 export function joinLines(lines, newline = '\r\n') {
   return lines.map(line => line + newline).join('');
 }
@@ -21,16 +28,14 @@ export function createWorkbook(rowsBySheetName) {
   return writeExcelFile(sheets).toBuffer();
 }
 
-/** Starts a server whose catalog, pharmacies and stock are empty before each test. */
-export async function setUpImportTests() {
+/** Starts a server and returns it with file helpers. By default each test begins with no imported data. */
+export async function setUpImportTests({ shouldResetData = true } = {}) {
   const directory = await mkdtemp(path.join(tmpdir(), 'calendula-import-'));
   const server = await setUpTestServer();
 
-  beforeEach(() =>
-    server.queryRows(
-      'TRUNCATE stock, products, categories, pharmacies, service_area CASCADE',
-    ),
-  );
+  if (shouldResetData) {
+    beforeEach(() => server.context.pool.query(RESET_QUERY));
+  }
   after(() => rm(directory, { recursive: true }));
 
   /** `content` is bytes, text or an array of lines. Returns the file's path. */

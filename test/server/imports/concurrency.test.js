@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setTimeout } from 'node:timers/promises';
 import { runInTransaction } from '../../../server/src/platform/database.js';
 import { createTestStaff } from '../../support/factories/accounts.js';
 import {
@@ -14,8 +13,11 @@ import {
   getStockLevels,
 } from '../../support/factories/products.js';
 import { setUpImportTests } from '../../support/importFiles.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
-const { server, importFile } = await setUpImportTests();
+const { server, importFile } = await setUpImportTests({
+  shouldResetData: false,
+});
 
 async function createFixture() {
   const fixture = await createPickupFixture(server, { stockQty: 100 });
@@ -42,11 +44,10 @@ function importQuantity({ pharmacy, products }, qty) {
 async function waitForBlockedConnections(expectedCount) {
   const query = `SELECT pid FROM pg_stat_activity
                  WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  const signal = AbortSignal.timeout(60_000);
 
-  while ((await server.queryRows(query)).length < expectedCount) {
-    await setTimeout(10, null, { signal });
-  }
+  await waitUntil(
+    async () => (await server.queryRows(query)).length >= expectedCount,
+  );
 }
 
 /** Runs `operation` while an import of 50 packs holds its first row's lock and waits for the second's. */

@@ -150,6 +150,19 @@ test('rejects a row that an unquoted decimal comma has shifted', async () => {
   );
 });
 
+test('rejects a value that has shifted past the last named column', async () => {
+  await assert.rejects(
+    importFile('products', ['sku,name,rx,price,', '1,Йод,нет,12,50']),
+    /row 2: has 5 cells and the header has 4/,
+  );
+});
+
+test('accepts a trailing delimiter after a required column', async () => {
+  await importFile('products', [HEADER, `${ROW};`]);
+
+  assert.deepEqual(await listProducts(), [['1', 'Йод', 1000]]);
+});
+
 test('warns of a row that omits its last cells', async () => {
   const { warnings } = await importFile('products', [`${HEADER};Форма`, ROW]);
 

@@ -11,6 +11,7 @@ import {
   parseCategoryPath,
   parseCode,
 } from '../../../server/src/imports/values/text.js';
+import { assertProperty } from '../../support/assertProperty.js';
 
 function testValidValues(kind, parse, cases) {
   for (const [text, expected] of cases) {
@@ -58,12 +59,9 @@ testInvalidValues('price', parsePrice, [
 ]);
 
 test('reads back any price as the app formats it', () => {
-  fc.assert(
-    fc.property(
-      fc.integer({ min: 0, max: 5_000_000_000 }),
-      priceKopecks => parsePrice(formatKopecks(priceKopecks)) === priceKopecks,
-    ),
-    { seed: 1 },
+  assertProperty(
+    fc.integer({ min: 0, max: 5_000_000_000 }),
+    priceKopecks => parsePrice(formatKopecks(priceKopecks)) === priceKopecks,
   );
 });
 

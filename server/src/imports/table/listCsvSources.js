@@ -96,6 +96,7 @@ export async function listCsvSources(file) {
 
   return (declaredDelimiter ? [declaredDelimiter] : DELIMITERS).map(
     delimiter => ({
+      isDelimited: true,
       firstRows: Papa.parse(firstText, {
         delimiter,
         newline,

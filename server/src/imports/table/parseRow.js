@@ -40,30 +40,38 @@ export function createCellIssue(
   };
 }
 
+/** True if an unquoted delimiter in a CSV value may have shifted the cells to the right. */
+function hasShiftedCells(cells, header) {
+  const lastIndex = header.cells.findLastIndex(Boolean);
+  if (cells.length <= header.cells.length) {
+    return header.source.isDelimited && Boolean(cells[lastIndex + 1]);
+  }
+
+  // Empty surplus cells are harmless only after a required column, whose value would have moved into them.
+  return (
+    cells.slice(lastIndex + 1).some(Boolean) ||
+    !header.columns.some(
+      ({ index, field }) => field.isRequired && index === lastIndex,
+    )
+  );
+}
+
 /** Reports a row that is wider or narrower than the header. Returns false if its cells cannot be trusted. */
 function checkCellCount({ rowNumber, cells, isUnterminated }, header, report) {
-  const expectedCount = header.cells.length;
-  if (cells.length === expectedCount) {
+  const expectedCount = header.cells.findLastIndex(Boolean) + 1;
+  const isShifted = hasShiftedCells(cells, header);
+  if (cells.length >= expectedCount && !isShifted) {
     return true;
   }
 
   const mismatch = `has ${cells.length} cells and the header has ${expectedCount}`;
-  if (cells.length > expectedCount) {
-    // Shifted values would have pushed a required last value into the surplus cells.
-    const hasOnlyTrailingDelimiters =
-      !cells.slice(expectedCount).some(Boolean) &&
-      header.columns.some(
-        ({ index, field }) => field.isRequired && index === expectedCount - 1,
-      );
-    if (!hasOnlyTrailingDelimiters) {
-      report.addError({
-        rowNumber,
-        message: `${mismatch}; a value that contains the delimiter must be in quotes`,
-      });
-    }
-    return hasOnlyTrailingDelimiters;
+  if (isShifted) {
+    report.addError({
+      rowNumber,
+      message: `${mismatch}; a value that contains the delimiter must be in quotes`,
+    });
+    return false;
   }
-
   if (isUnterminated) {
     report.addError({
       rowNumber,
