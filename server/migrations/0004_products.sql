@@ -39,6 +39,7 @@ CREATE TABLE products (
 
 CREATE INDEX products_search_index ON products USING gin (search_vector) WHERE active;
 CREATE INDEX ON products (sort_name, id) INCLUDE (category_id, rx, price_kopecks) WHERE active;
+CREATE INDEX ON products (name_key, id) WHERE active;
 CREATE INDEX ON products (category_id) WHERE active;
 CREATE INDEX ON products (analogue_key) WHERE active AND analogue_key IS NOT NULL;
 

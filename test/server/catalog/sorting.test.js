@@ -174,6 +174,28 @@ for (const sort of PRODUCT_SORTS) {
   }
 }
 
+test('ranks and pages hundreds of matches as it does a few', async () => {
+  const names = ['Нурофен', 'Веро-Ибупрофен', 'Ибупрофен Канон', 'Ибупрофен'];
+  const products = await replaceTestCatalog(server, {
+    products: Array.from({ length: 240 }, (_, index) => ({
+      name: names[index % 4],
+      activeIngredient: 'Ибупрофен',
+      rx: index >= 200,
+    })),
+  });
+  const expectedIds = names
+    .toReversed()
+    .flatMap(name =>
+      products.filter(product => product.name === name && !product.rx),
+    )
+    .map(product => product.id);
+
+  assert.deepEqual(
+    await listIdsOfAllPages({ query: 'ибупрофен', rx: false, limit: 30 }),
+    expectedIds,
+  );
+});
+
 test('a product added before the cursor does not shift the next page', async () => {
   await replaceCatalogNames(['Бруфен', 'Валидол']);
   const { nextCursor } = await getPage({ limit: 1 });

@@ -48,7 +48,7 @@ export function findProduct(client, productId, pricing) {
 export function findProductKeys(client, productId) {
   return queryRow(
     client,
-    `SELECT name, form, dosage, pack_size AS "packSize",
+    `SELECT form, dosage, pack_size AS "packSize",
             name_key AS "nameKey", analogue_key AS "analogueKey"
      FROM products
      WHERE id = $1 AND active`,
@@ -96,14 +96,14 @@ export function listAnalogues(client, { productId, analogueKey }, pricing) {
 }
 
 /** Lists the products of one name, those that can be bought first and then the cheapest. */
-export function listProductsByName(client, { nameKey, nameQuery }, pricing) {
+export function listProductsByName(client, nameKey, pricing) {
   return queryRows(
     client,
     `SELECT ${PRODUCT_COLUMNS}
      FROM products ${PRICING_JOINS}
-     WHERE active AND search_vector @@ (SELECT $5::tsquery) AND name_key = (SELECT $6::text)
+     WHERE active AND name_key = (SELECT $5::text)
      ORDER BY (stock.qty > 0) IS TRUE DESC, "inStockAnywhere" DESC, "finalPriceKopecks", products.id`,
-    [...listPricingValues(pricing), nameQuery, nameKey],
+    [...listPricingValues(pricing), nameKey],
   );
 }
 

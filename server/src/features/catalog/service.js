@@ -1,6 +1,5 @@
 import { parseScannedCode } from '@calendula/domain/barcodes.js';
 import { formatProductDetails } from '@calendula/domain/productLabels.js';
-import { splitWords } from '@calendula/domain/search/words.js';
 import { assertFound } from '../../platform/errors.js';
 import {
   findProduct,
@@ -11,7 +10,7 @@ import {
   listProductsByName,
   listProductStock,
 } from './queries.js';
-import { buildBarcodeQuery, buildTextQueries } from './textQuery.js';
+import { buildBarcodeQuery } from './textQuery.js';
 
 const MAX_VARIANT_COUNT = 50;
 
@@ -62,17 +61,9 @@ function createSortableLabel(label) {
 /** Returns one product for each other form, dosage and pack of the same name. */
 export async function getVariants(client, productId, pricing) {
   const product = assertProductFound(await findProductKeys(client, productId));
-  const words = splitWords(product.name);
-  if (words.length === 0) {
-    return [];
-  }
-
   const sameNameProducts = await listProductsByName(
     client,
-    {
-      nameKey: product.nameKey,
-      nameQuery: buildTextQueries({ words }).wholeWordsInName,
-    },
+    product.nameKey,
     pricing,
   );
 

@@ -4,7 +4,11 @@ import {
   isDosageFormWord,
   removeFormPrepositions,
 } from '@calendula/domain/search/wordForms.js';
-import { foldHomoglyphs, isNumber } from '@calendula/domain/search/words.js';
+import {
+  createTextKey,
+  foldHomoglyphs,
+  isNumber,
+} from '@calendula/domain/search/words.js';
 import { FIELD_TAGS } from '../products/searchIndex.js';
 
 const MAX_TERM_COUNT = 12;
@@ -81,7 +85,7 @@ function joinInField(tag, terms, operator) {
  *
  * `allTerms` decides what matches. `indexed` is its selective part: reading the GIN entries of
  * a common prefix such as `табл` costs more than testing it on the rows that the rest finds.
- * The others tell which field matched.
+ * The others, and the two name keys, rank the matches.
  */
 export function buildTextQueries({ words, isLoose = false }) {
   const terms = parseTerms(words);
@@ -111,6 +115,8 @@ export function buildTextQueries({ words, isLoose = false }) {
   return {
     allTerms: terms.map(matchTerm).join('&') + joinedName,
     indexed: significantTerms.map(matchTerm).join('&') + joinedName,
+    exactKey: createTextKey(words),
+    prefixKey: createTextKey(nameTerms.map(term => term.text)),
     wholeWordsInName: terms.map(({ text }) => NAME + text).join('&'),
     allInName: joinInField(NAME, nameTerms, '&') + joinedName,
     someInName: joinInField(NAME, significantTerms, '|'),
