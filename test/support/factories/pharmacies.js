@@ -67,3 +67,8 @@ export function createTestSpecialHours(
     intervals,
   });
 }
+
+/** Hides the pharmacies of earlier tests that share the database. */
+export async function deactivateTestPharmacies(server) {
+  await server.queryRows('UPDATE pharmacies SET active = false');
+}
