@@ -29,14 +29,18 @@ const cartLinesSchema = z
   .transform(mergeCartLines)
   .pipe(z.array(cartLineSchema));
 
+export const enteredCouponCodeSchema =
+  createTextSchema(40).transform(normalizeCouponCode);
+export const bonusSpendSchema = z.int('invalidAmount').min(0, 'invalidAmount');
+
 export const cartSchema = z.object({
   type: z.enum(ORDER_TYPES),
   pharmacyId: serialIdSchema.nullish(),
   addressId: uuidSchema.nullish(),
   slotStart: dateTimeSchema.nullish(),
   lines: cartLinesSchema,
-  couponCode: createTextSchema(40).transform(normalizeCouponCode).nullish(),
-  bonusSpent: z.int('invalidAmount').min(0, 'invalidAmount').nullish(),
+  couponCode: enteredCouponCodeSchema.nullish(),
+  bonusSpent: bonusSpendSchema.nullish(),
 });
 
 export const cartCoverageRequestSchema = z.object({ lines: cartLinesSchema });

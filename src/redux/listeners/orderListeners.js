@@ -74,7 +74,24 @@ function subscribeToActiveOrders(_, { dispatch, getState }) {
   }
 }
 
+// The prompt comes with the first order, when its purpose is evident.
+async function requestNotificationPermission(
+  _,
+  { getState, extra: { notifications } },
+) {
+  if (
+    selectAreOrderNotificationsEnabled(getState()) &&
+    (await notifications.getPermissionStatus()) === 'undetermined'
+  ) {
+    await notifications.requestPermission();
+  }
+}
+
 export function startOrderListeners(startListening) {
+  startListening({
+    matcher: createOrder.matchFulfilled,
+    effect: requestNotificationPermission,
+  });
   startListening({ actionCreator: appStarted, effect: subscribeToPush });
   startListening({
     matcher: isAnyOf(appStarted, signedIn),

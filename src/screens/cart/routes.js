@@ -1,1 +1,7 @@
-export default [];
+import CartScreen from './CartScreen';
+import PharmacyChoiceScreen from './PharmacyChoiceScreen';
+
+export default [
+  { name: 'Cart', component: CartScreen },
+  { name: 'PharmacyChoice', component: PharmacyChoiceScreen },
+];

@@ -1,1 +1,3 @@
-export default [];
+import CheckoutScreen from './CheckoutScreen';
+
+export default [{ name: 'Checkout', component: CheckoutScreen }];

@@ -1,0 +1,70 @@
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import useNow from '../../hooks/useNow';
+import { cartSlotSelected, selectCart } from '../../redux/slices/cartSlice';
+import { formatRelativeDay, formatTime } from '../../utils/formatDate';
+import BottomSheet from '../modals/BottomSheet';
+import AppText from '../view/AppText';
+import Chip from '../view/Chip';
+import ChipRow from '../view/ChipRow';
+import ListRow from '../view/ListRow';
+import { formatDeliverySlot } from './describeOrder';
+
+export default function DeliverySlotRow({ slots }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const now = useNow();
+  const { slotStart } = useSelector(selectCart);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const getDayLabel = slot => formatRelativeDay(slot.start, now);
+  const dayLabels = [...new Set(slots.map(getDayLabel))];
+
+  function selectSlot({ start }) {
+    dispatch(cartSlotSelected(start));
+    setIsSheetVisible(false);
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="clock-outline"
+        title={
+          slotStart ? formatDeliverySlot(slotStart, now) : t('cart.slot.choose')
+        }
+        subtitle={t(
+          slotStart === slots[0]?.start
+            ? 'cart.slot.earliest'
+            : 'cart.slot.title',
+        )}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <BottomSheet
+        isVisible={isSheetVisible}
+        title={t('cart.slot.title')}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        {dayLabels.map(dayLabel => (
+          <Fragment key={dayLabel}>
+            <AppText variant="subtitle">{dayLabel}</AppText>
+            <ChipRow isWrapped>
+              {slots
+                .filter(slot => getDayLabel(slot) === dayLabel)
+                .map(slot => (
+                  <Chip
+                    key={slot.start}
+                    role="radio"
+                    aria-label={formatDeliverySlot(slot.start, now)}
+                    label={`${formatTime(slot.start)}–${formatTime(slot.end)}`}
+                    isSelected={slot.start === slotStart}
+                    onPress={() => selectSlot(slot)}
+                  />
+                ))}
+            </ChipRow>
+          </Fragment>
+        ))}
+      </BottomSheet>
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { MAX_BONUS_SPEND_PERCENT } from '@calendula/domain/bonuses.js';
+import { formatInteger } from '@calendula/domain/money.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import Logo from '../../components/artwork/Logo';
+import Toggle from '../../components/form/Toggle';
+import AppText from '../../components/view/AppText';
+import ListRow from '../../components/view/ListRow';
+import {
+  cartBonusSpendChanged,
+  selectCart,
+} from '../../redux/slices/cartSlice';
+import { sizes, spacing } from '../../styles/layout';
+import BonusSheet from './BonusSheet';
+
+// The maximum is requested as the whole balance: the server lowers it to the cap as the cart changes.
+export default function BonusRow({ quote }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { bonusSpent: requestedBonusSpend } = useSelector(selectCart);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function changeBonusSpend(amount) {
+    dispatch(cartBonusSpendChanged(amount));
+    setIsSheetVisible(false);
+  }
+
+  return (
+    <View style={styles.row}>
+      <ListRow
+        leading={<Logo size={sizes.icon} />}
+        title={t('cart.bonuses.spend', {
+          count: quote.bonusSpent || quote.maxBonusSpend,
+          amount: formatInteger(quote.bonusSpent || quote.maxBonusSpend),
+          balance: formatInteger(quote.bonusBalance),
+        })}
+        subtitle={
+          <AppText color="textSecondary">
+            {`${t('cart.bonuses.limit', { percent: MAX_BONUS_SPEND_PERCENT })} · `}
+            <AppText weight="bold" color="accentText">
+              {t('cart.bonuses.change')}
+            </AppText>
+          </AppText>
+        }
+        hasChevron={false}
+        style={styles.texts}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <Toggle
+        label={t('cart.bonuses.title')}
+        isChecked={requestedBonusSpend > 0}
+        onChange={isChecked =>
+          changeBonusSpend(isChecked ? quote.bonusBalance : 0)
+        }
+      />
+      <BonusSheet
+        isVisible={isSheetVisible}
+        quote={quote}
+        onSubmit={changeBonusSpend}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1, marginRight: spacing.sm },
+});

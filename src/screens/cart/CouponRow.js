@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import AppText from '../../components/view/AppText';
+import Icon from '../../components/view/Icon';
+import IconButton from '../../components/view/IconButton';
+import ListRow from '../../components/view/ListRow';
+import { cartCouponRemoved, selectCart } from '../../redux/slices/cartSlice';
+import { findQuoteCouponError } from '../../redux/thunks/cartThunks';
+import CouponSheet from './CouponSheet';
+
+export default function CouponRow({ quote }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { couponCode } = useSelector(selectCart);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const error = findQuoteCouponError(quote);
+  const icon = <Icon name="ticket-percent-outline" color="accentText" />;
+
+  return (
+    <>
+      {couponCode ? (
+        <ListRow
+          leading={icon}
+          title={t(
+            quote?.coupon ? 'cart.coupon.applied' : 'orders.breakdown.coupon',
+            { code: couponCode },
+          )}
+          subtitle={
+            error ? (
+              <AppText color="error">{error.message}</AppText>
+            ) : (
+              quote?.coupon?.title
+            )
+          }
+          trailing={
+            <IconButton
+              icon="close"
+              variant="muted"
+              label={t('cart.coupon.remove')}
+              onPress={() => dispatch(cartCouponRemoved())}
+            />
+          }
+        />
+      ) : (
+        <ListRow
+          leading={icon}
+          title={t('cart.coupon.add')}
+          onPress={() => setIsSheetVisible(true)}
+        />
+      )}
+      <CouponSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
