@@ -162,7 +162,7 @@ test('"Order here" opens the cart with the product in context', async () => {
 
 test('"Order here" keeps the quantity already in the cart', async () => {
   const pharmacy = await server.createTestPharmacy();
-  const product = await server.createStockedProduct({ pharmacy });
+  const product = await server.createStockedProduct({ pharmacy, images: [] });
   const app = await openPharmacy(pharmacy, {
     params: { productId: product.id },
     beforeRender: testStore =>
