@@ -13,11 +13,15 @@ export const MAX_ADDRESS_COUNT = 20;
 
 export const nameSchema = createRequiredTextSchema(100);
 
-export const phoneSchema = createRequiredTextSchema(30)
+const phoneSchema = createRequiredTextSchema(30)
   .refine(text => normalizePhone(text) !== null, 'invalidPhone')
   .transform(normalizePhone);
 
-export const consentSchema = z.literal(true, 'consentRequired');
+export const contactSchema = z.object({
+  name: nameSchema,
+  phone: phoneSchema,
+  personalDataConsent: z.literal(true, 'consentRequired'),
+});
 
 export const userSchema = z.object({
   id: z.string(),
