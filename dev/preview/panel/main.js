@@ -1,30 +1,35 @@
 import { ApiProvider } from '@reduxjs/toolkit/query/react';
+import { createPortal } from 'react-dom';
 import { createRoot } from 'react-dom/client';
+import { phoneWindowQuery } from '../phoneWindowQuery.js';
 import CollapsiblePanel from './CollapsiblePanel.js';
 import Panel from './Panel.js';
 import './panel.css';
 import { panelApi } from './panelApi.js';
 
-let root;
+const root = createRoot(
+  document.body.appendChild(document.createElement('div')),
+);
 
 function renderPanel() {
-  const sideContainer = document.getElementById('panel');
-  const Root = sideContainer ? Panel : CollapsiblePanel;
+  // Only the outermost window receives the app.
+  const app = window.calendulaPreview;
+  if (!app) {
+    return;
+  }
 
-  // A reload of the frame replaces the app's store and services.
-  root?.unmount();
-  root = createRoot(
-    sideContainer ?? document.body.appendChild(document.createElement('aside')),
-  );
+  const sideContainer = document.getElementById('panel');
   root.render(
     <ApiProvider api={panelApi}>
-      <Root app={window.calendulaPreview} />
+      {sideContainer && !phoneWindowQuery.matches ? (
+        createPortal(<Panel app={app} />, sideContainer)
+      ) : (
+        <CollapsiblePanel app={app} />
+      )}
     </ApiProvider>,
   );
 }
 
-// Only the outermost window receives the app and its event.
 window.addEventListener('calendulaPreviewReady', renderPanel);
-if (window.calendulaPreview) {
-  renderPanel();
-}
+phoneWindowQuery.addEventListener('change', renderPanel);
+renderPanel();
