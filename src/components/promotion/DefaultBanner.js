@@ -2,37 +2,34 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/layout';
+import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
+import PackDrawing from '../artwork/PackDrawing';
 import Petals from '../artwork/Petals';
 import AppText from '../view/AppText';
 import Badge from '../view/Badge';
-import Icon from '../view/Icon';
-
-const ARTWORK_SIZE = 168;
 
 /** Fills the banner of a promotion whose image is absent, loading or unavailable. */
 export default function DefaultBanner({ promotion }) {
   const { t } = useTranslation();
-  const { title, personal, maxDiscountPercent } = promotion;
+  const { title, maxDiscountPercent } = promotion;
 
   return (
     <View style={styles.banner}>
-      <View style={styles.artwork}>
-        <Petals
-          size={ARTWORK_SIZE}
-          color="accent"
-          opacity={0.5}
-          centerColor="surface"
-          centerRadius={20}
-          style={styles.petals}
-        />
-        <Icon
-          name={personal ? 'gift-outline' : 'sale-outline'}
-          size={40}
-          color="accentText"
-        />
-      </View>
+      <Petals
+        size={180}
+        color="accent"
+        opacity={0.4}
+        centerColor="accentLight"
+        style={styles.petals}
+      />
+      <PackDrawing type="bottle" size={84} style={styles.bottle} />
+      <PackDrawing type="box" size={72} style={styles.box} />
       <View style={styles.texts}>
-        <AppText variant="heading" numberOfLines={2} allowFontScaling={false}>
+        <AppText
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {title}
         </AppText>
         {maxDiscountPercent > 0 && (
@@ -52,14 +49,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.accentTintStrong,
   },
-  artwork: {
-    position: 'absolute',
-    right: -24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: ARTWORK_SIZE,
-    height: ARTWORK_SIZE,
-  },
-  petals: { top: 0, left: 0 },
-  texts: { gap: spacing.sm, paddingLeft: spacing.lg, paddingRight: 104 },
+  petals: { right: -36, bottom: -44 },
+  bottle: { position: 'absolute', right: -8, bottom: spacing.xs },
+  box: { position: 'absolute', right: 36, bottom: -4 },
+  texts: { gap: spacing.sm, paddingLeft: spacing.lg, paddingRight: 112 },
 });

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import useMediaUrl from '../../hooks/useMediaUrl';
+import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/layout';
 import Badge from '../view/Badge';
 import DefaultBanner from './DefaultBanner';
@@ -8,32 +10,36 @@ import { formatPromotionEnd } from './describePromotion';
 
 export const BANNER_ASPECT_RATIO = 334 / 132;
 
-/** `hasEndDate` draws the date on an opaque label, which is readable on any image. */
+/** `hasLabels` draws the end date and the personal mark on opaque badges, readable on any image. */
 export default function PromotionBanner({
   promotion,
-  hasEndDate = false,
+  hasLabels = false,
   style,
 }) {
   const { t } = useTranslation();
   const imageUrl = useMediaUrl(promotion.image);
-  const endDate = formatPromotionEnd(promotion);
+
+  // FlashList reuses this component for other promotions, so the load is stored by URL.
+  const [loadedUrl, setLoadedUrl] = useState(null);
+  const isImageLoaded = imageUrl !== null && imageUrl === loadedUrl;
 
   return (
     <View aria-hidden style={[styles.banner, style]}>
-      <DefaultBanner promotion={promotion} />
+      {!isImageLoaded && <DefaultBanner promotion={promotion} />}
       {imageUrl && (
-        <Image source={{ uri: imageUrl }} style={StyleSheet.absoluteFill} />
-      )}
-      {hasEndDate && (
-        <Badge
-          tone="dark"
-          label={
-            promotion.personal
-              ? `${t('promotions.personal')} · ${endDate}`
-              : endDate
-          }
-          style={styles.endDate}
+        <Image
+          source={{ uri: imageUrl }}
+          style={StyleSheet.absoluteFill}
+          onLoad={() => setLoadedUrl(imageUrl)}
         />
+      )}
+      {hasLabels && (
+        <View style={styles.labels}>
+          <Badge tone="dark" label={formatPromotionEnd(promotion)} />
+          {promotion.personal && (
+            <Badge tone="accent" label={t('promotions.personal')} />
+          )}
+        </View>
       )}
     </View>
   );
@@ -45,6 +51,13 @@ const styles = StyleSheet.create({
     aspectRatio: BANNER_ASPECT_RATIO,
     overflow: 'hidden',
     borderRadius: radii.card,
+    backgroundColor: colors.surface,
   },
-  endDate: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  labels: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    alignItems: 'flex-end',
+    gap: spacing.xs,
+  },
 });

@@ -59,7 +59,7 @@ export default function PromotionCarousel({ style }) {
             navigation.navigate('Promotion', { promotionId: item.id })
           }
         >
-          <PromotionBanner hasEndDate promotion={item} />
+          <PromotionBanner hasLabels promotion={item} />
         </AppPressable>
       )}
     />

@@ -1,3 +1,4 @@
+import { getMoscowDate } from '@calendula/domain/moscowTime.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -6,6 +7,7 @@ import ListRow from '../../components/view/ListRow';
 import QueryState from '../../components/view/QueryState';
 import SectionHeader from '../../components/view/SectionHeader';
 import SkeletonList from '../../components/view/SkeletonList';
+import useNow from '../../hooks/useNow';
 import {
   cartCouponApplied,
   cartCouponRemoved,
@@ -19,6 +21,7 @@ export default function CouponSection({ query }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { couponCode } = useSelector(selectCart);
+  const today = getMoscowDate(useNow());
 
   function applyCoupon({ code }) {
     dispatch(cartCouponApplied(code));
@@ -31,7 +34,10 @@ export default function CouponSection({ query }) {
     });
   }
 
-  function renderCoupons(coupons) {
+  function renderCoupons(storedCoupons) {
+    const coupons = storedCoupons.filter(
+      ({ validUntil }) => validUntil >= today,
+    );
     if (coupons.length === 0) {
       return (
         <ListCard>

@@ -1,18 +1,15 @@
 import { toMoscowMoment } from '@calendula/domain/moscowTime.js';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getPageItems } from '../../api/pagination';
-import NextPageFooter from '../../components/product/NextPageFooter';
 import EmptyState from '../../components/view/EmptyState';
 import ListCard from '../../components/view/ListCard';
-import ListSeparator from '../../components/view/ListSeparator';
+import PagedList from '../../components/view/PagedList';
 import SectionHeader from '../../components/view/SectionHeader';
 import useNow from '../../hooks/useNow';
-import useRefreshControl from '../../hooks/useRefreshControl';
-import { screenPadding, spacing } from '../../styles/layout';
+import { spacing } from '../../styles/layout';
 import TransactionRow from './TransactionRow';
 
 function formatMonth({ createdAt }) {
@@ -25,7 +22,6 @@ export default function TransactionList({ query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const refreshControl = useRefreshControl(query.refetch);
   const transactions = useMemo(
     () => getPageItems(query.currentData),
     [query.currentData],
@@ -46,12 +42,6 @@ export default function TransactionList({ query }) {
     );
   }
 
-  function handleEndReached() {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
-
   if (transactions.length === 0) {
     return (
       <EmptyState
@@ -67,16 +57,10 @@ export default function TransactionList({ query }) {
   }
 
   return (
-    <FlashList
+    <PagedList
+      query={query}
       data={transactions}
-      keyExtractor={transaction => transaction.id}
       renderItem={renderTransaction}
-      ItemSeparatorComponent={ListSeparator}
-      ListFooterComponent={<NextPageFooter query={query} />}
-      refreshControl={refreshControl}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={screenPadding}
-      onEndReached={handleEndReached}
     />
   );
 }

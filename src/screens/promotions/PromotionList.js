@@ -1,20 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import {
   describePromotion,
   formatPromotionEnd,
 } from '../../components/promotion/describePromotion';
 import EmptyState from '../../components/view/EmptyState';
-import ListSeparator from '../../components/view/ListSeparator';
-import useRefreshControl from '../../hooks/useRefreshControl';
-import { screenPadding } from '../../styles/layout';
+import PagedList from '../../components/view/PagedList';
 import PromotionCard from './PromotionCard';
 
-export default function PromotionList({ promotions, onRefresh }) {
+export default function PromotionList({ promotions, query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const refreshControl = useRefreshControl(onRefresh);
 
   if (promotions.length === 0) {
     return (
@@ -31,9 +27,9 @@ export default function PromotionList({ promotions, onRefresh }) {
   }
 
   return (
-    <FlashList
+    <PagedList
+      query={query}
       data={promotions}
-      keyExtractor={promotion => promotion.id}
       renderItem={({ item }) => (
         <PromotionCard
           promotion={item}
@@ -44,10 +40,6 @@ export default function PromotionList({ promotions, onRefresh }) {
           }
         />
       )}
-      ItemSeparatorComponent={ListSeparator}
-      refreshControl={refreshControl}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={screenPadding}
     />
   );
 }

@@ -13,9 +13,7 @@ export default function PromotionsScreen() {
   return (
     <Screen header={<ScreenHeader title={t('promotions.title')} />}>
       <QueryState query={query} skeleton={<SkeletonList imageSize={88} />}>
-        {promotions => (
-          <PromotionList promotions={promotions} onRefresh={query.refetch} />
-        )}
+        {promotions => <PromotionList promotions={promotions} query={query} />}
       </QueryState>
     </Screen>
   );

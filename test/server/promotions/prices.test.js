@@ -23,14 +23,22 @@ async function createPromotionFixture(promotionFields) {
   return { ...fixture, promotion };
 }
 
-async function readOffer(api, { promotion, cart }) {
+async function readOffer(api, { promotion, product, cart }) {
   const { body: list } = await api.get('/promotions');
   const { status } = await api.get(`/promotions/${promotion.id}`);
+  const { body: page } = await api.get(
+    `/products?promotionId=${promotion.id}&pharmacyId=${cart.pharmacyId}`,
+  );
+  const { body: details } = await api.get(
+    `/products/${product.id}?pharmacyId=${cart.pharmacyId}`,
+  );
   const { body: quote } = await api.post('/cart/quote', cart);
 
   return {
     isListed: list.items.some(({ id }) => id === promotion.id),
     status,
+    listPricesKopecks: page.items.map(item => item.finalPriceKopecks),
+    productPriceKopecks: details.finalPriceKopecks,
     cartPriceKopecks: quote.lines[0].priceKopecks,
   };
 }
@@ -38,11 +46,15 @@ async function readOffer(api, { promotion, cart }) {
 const AVAILABLE_OFFER = {
   isListed: true,
   status: 200,
+  listPricesKopecks: [37_900],
+  productPriceKopecks: 37_900,
   cartPriceKopecks: 37_900,
 };
 const UNAVAILABLE_OFFER = {
   isListed: false,
   status: 404,
+  listPricesKopecks: [],
+  productPriceKopecks: 50_000,
   cartPriceKopecks: 50_000,
 };
 
