@@ -48,7 +48,7 @@ export async function listMatchingSearches(
   return rows.map(({ index }) => searches[index]);
 }
 
-/** Returns `{typedPhrase, phrase, isName}` for the vocabulary's phrases that are near, most common first. */
+/** Returns `{typedPhrase, phrase, isName}` for the vocabulary's phrases that are near: names first, then the most common. */
 export function listSimilarPhrases(client, typedPhrases) {
   const keys = typedPhrases.map(createPhoneticKey);
 
@@ -76,7 +76,7 @@ export function listSimilarPhrases(client, typedPhrases) {
          LIMIT ${MAX_COMPLETION_COUNT}
        )
      ) AS near
-     ORDER BY product_count DESC, near.phrase`,
+     ORDER BY is_name DESC, product_count DESC, near.phrase`,
     [
       typedPhrases,
       keys,

@@ -108,14 +108,21 @@ function buildStatement({ search, filters, sort, cursor, limit, pricing }) {
   return { text, values: parameters.values };
 }
 
+// Without search text, the best index depends on the size of the category. Rare combinations
+// are not prepared either, since each plan stays in the memory of every connection.
+function isPlanReusable({ search, sort, filters }) {
+  return (
+    search && sort === 'relevance' && !filters.promoted && !filters.promotionId
+  );
+}
+
 /** Returns `totalCount` and up to `limit + 1` `entries` of `{cursor, product}`. */
 export async function readProductPage(client, request) {
   const { text, values } = buildStatement(request);
 
-  if (request.search) {
+  if (isPlanReusable(request)) {
     return queryRow(client, text, values);
   }
-  // The best index depends on the size of the category, so each request is planned anew.
   const { rows } = await client.query(text, values);
   return rows[0];
 }

@@ -100,6 +100,7 @@ function buildSearchPage(statement) {
     name =>
       `WHEN search_vector @@ ${parameters.add(textQueries[name], 'tsquery')} THEN ${MATCH_RANKS[name]}`,
   );
+  // The name index yields candidates by name alone, so `finalCondition` tests the rest.
   const isExact = `segment.match_rank = ${MATCH_RANKS.exactName}`;
   const isNameIndexUsed = `(
     segment.match_rank <= ${MATCH_RANKS.namePrefix}

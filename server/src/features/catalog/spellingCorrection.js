@@ -8,20 +8,14 @@ import {
   listSimilarPhrases,
 } from './correctionQueries.js';
 
-const MAX_UNKNOWN_WORD_COUNT = 3;
+const MAX_RESPELLED_WORD_COUNT = 8;
 const MAX_REPLACEMENT_COUNT = 4;
 const MAX_CANDIDATE_COUNT = 12;
 
 /** Returns the words that match no product even alone. */
 async function findUnknownWords(client, readings) {
   const words = new Set(readings.flat().filter(word => !isNumber(word)));
-  // A reading of one word has been searched for already.
-  const uncheckedWords = new Set(
-    readings.filter(reading => reading.length > 1).flat(),
-  );
-  const searches = [...uncheckedWords]
-    .filter(word => words.has(word))
-    .map(word => ({ words: [word] }));
+  const searches = [...words].map(word => ({ words: [word] }));
 
   for (const search of await listMatchingSearches(client, searches)) {
     words.delete(search.words[0]);
@@ -71,26 +65,29 @@ function appendReplacements(candidates, replacements) {
  * A reading is compared with whole names, and each of its unknown words with single words.
  */
 export async function listRespellings(client, readings) {
-  const unknownWords = await findUnknownWords(client, readings);
-  const correctableWords = readings
-    .map(words => words.filter(word => unknownWords.has(word)))
-    .filter(words => words.length <= MAX_UNKNOWN_WORD_COUNT)
-    .flat();
+  const shortReadings = readings.filter(
+    words => words.length <= MAX_RESPELLED_WORD_COUNT,
+  );
+  const unknownWords = await findUnknownWords(client, shortReadings);
+  const wholePhrases = readings
+    .filter(words => words.length > 1)
+    .map(words => words.join(' '));
   const listReplacements = await loadReplacements(client, [
-    ...readings.map(words => words.join(' ')),
-    ...correctableWords,
+    ...wholePhrases,
+    ...unknownWords,
   ]);
 
-  const candidates = readings.flatMap(words => [
-    ...words
-      .map(word =>
-        unknownWords.has(word)
-          ? listReplacements(word)
-          : [{ words: [word], cost: 0 }],
-      )
-      .reduce(appendReplacements),
-    ...(words.length > 1 ? listReplacements(words.join(' ')) : []),
-  ]);
+  const listWordReplacements = word =>
+    unknownWords.has(word)
+      ? listReplacements(word)
+      : [{ words: [word], cost: 0 }];
+  const candidates = [
+    ...shortReadings.flatMap(words =>
+      words.map(listWordReplacements).reduce(appendReplacements),
+    ),
+    ...wholePhrases.flatMap(listReplacements),
+  ];
+
   return selectCheapest(candidates, MAX_CANDIDATE_COUNT).map(
     ({ words }) => words,
   );

@@ -41,6 +41,8 @@ function parseTerms(words) {
       text,
       pattern: isNumber(text) || isVitaminLetter ? text : `${text}:*`,
       isFormWord: isDosageFormWord(text),
+      // The number in `б6` is part of a name.
+      isDosage: isNumber(text) && !/^\p{L}$/u.test(texts[index - 1] ?? ''),
     };
   });
   return preferTerms(terms, ({ text }) => !isStopWord(text)).slice(
@@ -75,6 +77,11 @@ function listLoosePatterns({ text }, isLastTerm) {
     : [`${DETAILS}${text}шт`];
 }
 
+// Without its last letter, `магний` is also the start of `Магния сульфат`.
+function createPrefixKey(nameTerms) {
+  return createTextKey(nameTerms.map(term => term.text)).replace(/ий$/, 'и');
+}
+
 function joinInField(tag, terms, operator) {
   return terms.map(({ pattern }) => tag + pattern).join(operator);
 }
@@ -91,7 +98,7 @@ export function buildTextQueries({ words, isLoose = false }) {
   const terms = parseTerms(words);
   const nameTerms = preferTerms(
     terms,
-    term => !isNumber(term.text) && !term.isFormWord,
+    term => !term.isDosage && !term.isFormWord,
   );
   const significantTerms = preferTerms(
     nameTerms,
@@ -116,7 +123,7 @@ export function buildTextQueries({ words, isLoose = false }) {
     allTerms: terms.map(matchTerm).join('&') + joinedName,
     indexed: significantTerms.map(matchTerm).join('&') + joinedName,
     exactKey: createTextKey(words),
-    prefixKey: createTextKey(nameTerms.map(term => term.text)),
+    prefixKey: createPrefixKey(nameTerms),
     wholeWordsInName: terms.map(({ text }) => NAME + text).join('&'),
     allInName: joinInField(NAME, nameTerms, '&') + joinedName,
     someInName: joinInField(NAME, significantTerms, '|'),
