@@ -9,9 +9,7 @@ import {
 export default function ChatReply({ user }) {
   const { data, error } = useGetConversationsQuery(undefined, POLLING_OPTIONS);
   const [sendReply, replyResult] = useSendReplyMutation();
-  const conversation = data?.items.find(
-    ({ customerName }) => customerName === user.name,
-  );
+  const conversation = data?.items.find(({ userId }) => userId === user.id);
 
   const form = useFormik({
     initialValues: { text: '' },
