@@ -13,6 +13,7 @@ async function createTestProducts(server, fieldSets) {
     sku: `SKU-${randomUUID().slice(0, 8)}`,
     rx: false,
     active: true,
+    images: [],
     priceKopecks: 50_000,
     ...fields,
   }));
