@@ -1,3 +1,4 @@
+import { getListImagePath } from '@calendula/domain/client/getListImagePath.js';
 import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import useMediaUrl from '../../hooks/useMediaUrl';
@@ -17,7 +18,7 @@ export default function ProductImage({
   style,
 }) {
   const fullPath = product.images[imageIndex];
-  const listPath = fullPath?.replace(/-full\.webp$/, '-list.webp');
+  const listPath = fullPath && getListImagePath(fullPath);
   const url = useMediaUrl(size > MAX_LIST_IMAGE_SIZE ? fullPath : listPath);
 
   // FlashList reuses this component for other products, so the failure is stored by URL.

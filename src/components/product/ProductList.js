@@ -1,18 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
+import { getPageItems } from '@calendula/domain/client/pagination.js';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getPageItems } from '../../api/pagination';
-import useRefreshControl from '../../hooks/useRefreshControl';
 import { screenPadding } from '../../styles/layout';
-import ListSeparator from '../view/ListSeparator';
+import PagedList from '../view/PagedList';
 import QueryState from '../view/QueryState';
 import ScreenScrollView from '../view/ScreenScrollView';
 import SkeletonList from '../view/SkeletonList';
-import NextPageFooter from './NextPageFooter';
 import ProductRow from './ProductRow';
-
-// FlashList would otherwise follow the first visible row to its position in a re-sorted list.
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 // A price or stock change between two requests can move a product into the next page.
 function listDistinctProducts(data) {
@@ -31,7 +25,6 @@ export default function ProductList({
   empty,
   ...listProps
 }) {
-  const refreshControl = useRefreshControl(query.refetch);
   const products = useMemo(
     () => listDistinctProducts(query.currentData),
     [query.currentData],
@@ -40,12 +33,6 @@ export default function ProductList({
     ({ item }) => <ProductRow product={item} pharmacyId={pharmacyId} />,
     [pharmacyId],
   );
-
-  function handleEndReached() {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
 
   if (products.length === 0) {
     return (
@@ -62,19 +49,11 @@ export default function ProductList({
   }
 
   return (
-    <FlashList
+    <PagedList
+      query={query}
       data={products}
-      keyExtractor={product => product.id}
       renderItem={renderItem}
       ListHeaderComponent={header}
-      ItemSeparatorComponent={ListSeparator}
-      ListFooterComponent={<NextPageFooter query={query} />}
-      refreshControl={refreshControl}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={screenPadding}
-      onEndReachedThreshold={1}
-      onEndReached={handleEndReached}
       {...listProps}
     />
   );

@@ -1,9 +1,9 @@
+import { createFormValidator } from '@calendula/domain/client/createFormValidator.js';
 import { qtySchema } from '@calendula/domain/schemas/cart.js';
 import { FormikProvider, useFormik } from 'formik';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { createFormValidator } from '../../utils/createFormValidator';
 import FormTextField from '../form/FormTextField';
 import BottomSheet from '../modals/BottomSheet';
 import AppText from '../view/AppText';

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import useRefreshControl from '../../hooks/useRefreshControl';
 import { screenPadding } from '../../styles/layout';
-import NextPageFooter from '../product/NextPageFooter';
 import ListSeparator from './ListSeparator';
+import NextPageFooter from './NextPageFooter';
 
 // FlashList would otherwise follow the first visible row to its position in a re-sorted list.
 const NO_SCROLL_ANCHORING = { disabled: true };

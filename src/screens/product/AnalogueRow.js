@@ -10,6 +10,7 @@ import Price from '../../components/product/Price';
 import ProductImage from '../../components/product/ProductImage';
 import ProductLink from '../../components/product/ProductLink';
 import AppText from '../../components/view/AppText';
+import Badge from '../../components/view/Badge';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/layout';
 
@@ -42,6 +43,7 @@ export default function AnalogueRow({
         <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {details.filter(Boolean).join(' · ')}
         </AppText>
+        {analogue.rx && <Badge label={t('product.rx')} tone="info" />}
         <View style={styles.row}>
           <AvailabilityBadge product={analogue} pharmacyId={pharmacyId} />
           {savingKopecks > 0 && (

@@ -1,14 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { useGetAnaloguesQuery } from '../../api/productsApi';
 import ProductRow from '../../components/product/ProductRow';
 import EmptyState from '../../components/view/EmptyState';
-import ListSeparator from '../../components/view/ListSeparator';
+import PagedList from '../../components/view/PagedList';
 import QueryState from '../../components/view/QueryState';
 import Screen from '../../components/view/Screen';
 import ScreenHeader from '../../components/view/ScreenHeader';
-import useRefreshControl from '../../hooks/useRefreshControl';
-import { screenPadding } from '../../styles/layout';
 import AnalogueNote from './AnalogueNote';
 import useProductArgs from './useProductArgs';
 
@@ -18,7 +15,6 @@ export default function AnaloguesScreen({ route }) {
   const query = useGetAnaloguesQuery(
     useProductArgs({ productId: product.id, pharmacyId }),
   );
-  const refreshControl = useRefreshControl(query.refetch);
 
   return (
     <Screen
@@ -31,9 +27,9 @@ export default function AnaloguesScreen({ route }) {
     >
       <QueryState query={query}>
         {analogues => (
-          <FlashList
+          <PagedList
+            query={query}
             data={analogues}
-            keyExtractor={analogue => analogue.id}
             renderItem={({ item }) => (
               <ProductRow product={item} pharmacyId={pharmacyId} />
             )}
@@ -44,10 +40,6 @@ export default function AnaloguesScreen({ route }) {
                 title={t('product.analogues.none')}
               />
             }
-            ItemSeparatorComponent={ListSeparator}
-            refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={screenPadding}
           />
         )}
       </QueryState>

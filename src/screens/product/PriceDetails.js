@@ -1,10 +1,10 @@
+import { formatDayMonth } from '@calendula/domain/client/formatDate.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Price from '../../components/product/Price';
 import { hasPromoPrice } from '../../components/product/hasPromoPrice';
 import AppText from '../../components/view/AppText';
 import usePharmacy from '../../hooks/usePharmacy';
-import { formatDayMonth } from '../../utils/formatDate';
 
 function describeDiscount(t, product) {
   if (hasPromoPrice(product)) {

@@ -1,5 +1,5 @@
+import { isConnectionError } from '@calendula/domain/client/apiErrors.js';
 import { useTranslation } from 'react-i18next';
-import { isConnectionError } from '../../api/apiErrors';
 import Notice from '../../components/view/Notice';
 import QueryState from '../../components/view/QueryState';
 import SectionSkeleton from './SectionSkeleton';

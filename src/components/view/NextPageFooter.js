@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/layout';
-import Button from '../view/Button';
-import ErrorState from '../view/ErrorState';
+import Button from './Button';
+import ErrorState from './ErrorState';
 
 /** The end of an infinite query's list. Its button covers an end reached during a refetch. */
 export default function NextPageFooter({ query }) {
@@ -23,7 +23,7 @@ export default function NextPageFooter({ query }) {
       ) : (
         <Button
           variant="text"
-          label={t('catalog.showMore')}
+          label={t('common.showMore')}
           isLoading={query.isFetching}
           onPress={() => query.fetchNextPage()}
         />
