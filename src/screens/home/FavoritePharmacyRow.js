@@ -1,3 +1,4 @@
+import { formatIntervals } from '@calendula/domain/client/formatOpeningHours.js';
 import {
   hasKnownHours,
   listWeekSchedule,
@@ -9,7 +10,6 @@ import ListRow from '../../components/view/ListRow';
 import useNow from '../../hooks/useNow';
 import useOpeningStatus from '../../hooks/useOpeningStatus';
 import { tones } from '../../styles/colors';
-import { formatIntervals } from '../../utils/formatOpeningHours';
 
 function formatTodayHours(t, pharmacy, now) {
   const { intervals } = listWeekSchedule(pharmacy, now).find(

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Logo from '../../components/artwork/Logo';
 import CategoryGrid from '../../components/category/CategoryGrid';
 import BonusTile from '../../components/loyalty/BonusTile';
+import ActiveOrderCard from '../../components/order/ActiveOrderCard';
 import SearchLink from '../../components/product/SearchLink';
 import PromotionCarousel from '../../components/promotion/PromotionCarousel';
 import AppText from '../../components/view/AppText';
@@ -37,6 +38,9 @@ export default function HomeScreen({ navigation }) {
       }
     >
       <ScreenScrollView onRefresh={content.refetchAll}>
+        {content.activeOrders.map(order => (
+          <ActiveOrderCard key={order.id} order={order} />
+        ))}
         <PromotionCarousel style={styles.edgeToEdge} />
         <Shortcuts />
         <FavoritePharmacyCard />

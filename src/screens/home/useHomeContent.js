@@ -1,7 +1,7 @@
+import { getPageItems } from '@calendula/domain/client/pagination.js';
 import { useSelector } from 'react-redux';
 import { useGetCategoriesQuery } from '../../api/categoriesApi';
 import { useGetActiveOrdersQuery } from '../../api/ordersApi';
-import { getPageItems } from '../../api/pagination';
 import { useGetPharmaciesQuery } from '../../api/pharmaciesApi';
 import { useGetPurchasedProductsQuery } from '../../api/productsApi';
 import useLoyaltyCard from '../../components/loyalty/useLoyaltyCard';
@@ -13,6 +13,14 @@ import {
 } from '../../redux/slices/sessionSlice';
 
 const CAROUSEL_PRODUCT_COUNT = 10;
+const MAX_ORDER_COUNT = 3;
+
+/** Returns the latest order, and earlier ready ones, which expire if they are not collected. */
+function listFeaturedOrders(activeOrders) {
+  return activeOrders
+    .filter(({ status }, index) => index === 0 || status === 'ready')
+    .slice(0, MAX_ORDER_COUNT);
+}
 
 export default function useHomeContent() {
   const pharmacyId = useSelector(selectFavoritePharmacyId);
@@ -49,6 +57,7 @@ export default function useHomeContent() {
   ].filter(query => !query.isUninitialized);
 
   return {
+    activeOrders: listFeaturedOrders(ordersQuery.currentData ?? []),
     hasCategories: categoriesQuery.currentData?.length !== 0,
     purchasedProducts:
       purchasedQuery.currentData?.slice(0, CAROUSEL_PRODUCT_COUNT) ?? [],
