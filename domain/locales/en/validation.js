@@ -26,4 +26,8 @@ export default {
   invalidImage: 'Upload the image again',
   productRequired: 'Choose a product',
   tooManyPromotionProducts: 'A promotion may hold up to 1,000 products',
+  timeRequired: 'Add at least one time',
+  tooManyTimes: 'A day may have up to 12 doses',
+  duplicateTime: 'A time is listed twice. Change or remove one',
+  invalidCourseDays: 'A course lasts from 1 to 365 days',
 };

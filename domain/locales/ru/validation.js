@@ -26,4 +26,8 @@ export default {
   invalidImage: 'Загрузите изображение заново',
   productRequired: 'Выберите товар',
   tooManyPromotionProducts: 'В акции может быть не больше 1 000 товаров',
+  timeRequired: 'Добавьте хотя бы одно время',
+  tooManyTimes: 'В день может быть не больше 12 приёмов',
+  duplicateTime: 'Время повторяется. Измените его или уберите',
+  invalidCourseDays: 'Курс длится от 1 до 365 дней',
 };
