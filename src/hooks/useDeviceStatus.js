@@ -1,9 +1,10 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import useServices from './useServices';
 
 /**
  * Returns `[status, refreshStatus]` for a system setting, such as a permission. It is read again
- * on return to the foreground. `readStatus` must be a stable function; `status` is null at first.
+ * on return to the screen or the foreground. `readStatus` must be stable; `status` is null at first.
  */
 export default function useDeviceStatus(readStatus) {
   const { appState } = useServices();
@@ -13,11 +14,13 @@ export default function useDeviceStatus(readStatus) {
     [readStatus],
   );
 
-  useEffect(() => {
-    refreshStatus();
+  useFocusEffect(
+    useCallback(() => {
+      refreshStatus();
 
-    return appState.subscribe(isActive => isActive && refreshStatus());
-  }, [appState, refreshStatus]);
+      return appState.subscribe(isActive => isActive && refreshStatus());
+    }, [appState, refreshStatus]),
+  );
 
   return [status, refreshStatus];
 }
