@@ -24,8 +24,9 @@ export function createPool({
     connectionTimeoutMillis: connectionTimeoutMs,
     statement_timeout: statementTimeoutMs,
     keepAlive: true,
-    // JIT compilation takes longer than any of these queries runs.
-    options: '-c jit=off',
+    // JIT compilation takes longer than any of these queries runs. The default page cost
+    // assumes a spinning disk, and makes the planner scan small tables once per row.
+    options: '-c jit=off -c random_page_cost=1.1',
     types,
   });
 

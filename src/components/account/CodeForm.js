@@ -1,3 +1,5 @@
+import { isRetryableError } from '@calendula/domain/client/apiErrors.js';
+import { createFormValidator } from '@calendula/domain/client/createFormValidator.js';
 import {
   ONE_TIME_CODE_LIFETIME_MINUTES,
   oneTimeCodeSchema,
@@ -6,11 +8,9 @@ import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { isRetryableError } from '../../api/apiErrors';
 import useWrite from '../../hooks/useWrite';
 import { colors } from '../../styles/colors';
 import { sizes, spacing } from '../../styles/layout';
-import { createFormValidator } from '../../utils/createFormValidator';
 import CodeField from '../form/CodeField';
 import AppText from '../view/AppText';
 import RichText from '../view/RichText';
@@ -39,6 +39,12 @@ export default function CodeForm({
     onSubmit: ({ code }) => submitCode(code),
   });
 
+  // Formik validates its rendered values, so the last digit must be set first.
+  async function handleComplete(code) {
+    await form.setFieldValue('code', code);
+    await form.submitForm();
+  }
+
   function handleError(error) {
     const isRejected = !isRetryableError(error);
     if (isRejected) {
@@ -66,7 +72,7 @@ export default function CodeForm({
         value={form.values.code}
         error={form.dirty ? undefined : form.status}
         onChangeText={form.handleChange('code')}
-        onComplete={form.submitForm}
+        onComplete={handleComplete}
       />
       {isPending ? (
         <ActivityIndicator

@@ -1,3 +1,4 @@
+import { createFormValidator } from '@calendula/domain/client/createFormValidator.js';
 import { formatPhone } from '@calendula/domain/phone.js';
 import { contactSchema } from '@calendula/domain/schemas/users.js';
 import { useFormik } from 'formik';
@@ -5,7 +6,6 @@ import { useSelector } from 'react-redux';
 import { useUpdateMeMutation } from '../../api/usersApi';
 import useWrite from '../../hooks/useWrite';
 import { selectUser } from '../../redux/slices/sessionSlice';
-import { createFormValidator } from '../../utils/createFormValidator';
 
 export default function useContactForm(onSaved) {
   const user = useSelector(selectUser);

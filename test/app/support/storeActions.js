@@ -11,7 +11,7 @@ export function loadQuery(app, endpoint, arg) {
 }
 
 export function fillCart(app, { product, qty = 1, pharmacy }) {
-  app.dispatch(cartQtyChanged({ product, qty }));
+  app.dispatch(cartQtyChanged({ product: { images: [], ...product }, qty }));
 
   if (pharmacy) {
     app.dispatch(cartPharmacySelected(pharmacy.id));
