@@ -136,6 +136,10 @@ module.exports = {
       env: { browser: true },
     },
     {
+      files: ['domain/client/**'],
+      env: { 'shared-node-browser': true },
+    },
+    {
       files: ['domain/**'],
       rules: {
         'import/no-nodejs-modules': 'error',

@@ -1,10 +1,10 @@
+import { getListItems } from '@calendula/domain/client/pagination.js';
 import {
   cartCoverageSchema,
   quoteSchema,
 } from '@calendula/domain/schemas/cart.js';
 import { createListSchema } from '@calendula/domain/schemas/common.js';
 import { baseApi } from './baseApi';
-import { getListItems } from './pagination';
 
 // The customer orders by these figures, so an earlier response is never reused.
 const UNCACHED_READ = {

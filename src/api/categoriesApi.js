@@ -1,7 +1,7 @@
+import { getListItems } from '@calendula/domain/client/pagination.js';
 import { createListSchema } from '@calendula/domain/schemas/common.js';
 import { categorySchema } from '@calendula/domain/schemas/products.js';
 import { baseApi } from './baseApi';
-import { getListItems } from './pagination';
 
 const categoryListSchema = createListSchema(categorySchema);
 

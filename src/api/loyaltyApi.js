@@ -1,10 +1,10 @@
+import { CURSOR_PAGINATION } from '@calendula/domain/client/pagination.js';
 import { createPageSchema } from '@calendula/domain/schemas/common.js';
 import {
   bonusTransactionSchema,
   loyaltyCardSchema,
 } from '@calendula/domain/schemas/loyalty.js';
 import { baseApi } from './baseApi';
-import { CURSOR_PAGINATION } from './pagination';
 
 const transactionPageSchema = createPageSchema(bonusTransactionSchema);
 

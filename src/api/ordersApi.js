@@ -1,8 +1,11 @@
+import {
+  CURSOR_PAGINATION,
+  getListItems,
+} from '@calendula/domain/client/pagination.js';
 import { MAX_ACTIVE_ORDER_COUNT } from '@calendula/domain/orderStatus.js';
 import { createPageSchema } from '@calendula/domain/schemas/common.js';
 import { orderSchema } from '@calendula/domain/schemas/orders.js';
 import { baseApi } from './baseApi';
-import { CURSOR_PAGINATION, getListItems } from './pagination';
 
 // What a new order or a status change makes stale: the customer's own data, and stock.
 export const ORDER_ACCOUNT_TAGS = [

@@ -1,10 +1,10 @@
+import { getListItems } from '@calendula/domain/client/pagination.js';
 import { createListSchema } from '@calendula/domain/schemas/common.js';
 import {
   pharmacySchema,
   serviceAreaSchema,
 } from '@calendula/domain/schemas/pharmacies.js';
 import { baseApi } from './baseApi';
-import { getListItems } from './pagination';
 
 const pharmaciesApi = baseApi.injectEndpoints({
   endpoints: build => ({

@@ -1,3 +1,7 @@
+import {
+  CURSOR_PAGINATION,
+  getListItems,
+} from '@calendula/domain/client/pagination.js';
 import { createListSchema } from '@calendula/domain/schemas/common.js';
 import {
   productPageSchema,
@@ -5,7 +9,6 @@ import {
   productStockSchema,
 } from '@calendula/domain/schemas/products.js';
 import { baseApi } from './baseApi';
-import { CURSOR_PAGINATION, getListItems } from './pagination';
 
 const productListSchema = createListSchema(productSchema);
 const stockListSchema = createListSchema(productStockSchema);

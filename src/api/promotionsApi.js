@@ -1,7 +1,7 @@
+import { getListItems } from '@calendula/domain/client/pagination.js';
 import { createListSchema } from '@calendula/domain/schemas/common.js';
 import { promotionSchema } from '@calendula/domain/schemas/promotions.js';
 import { baseApi } from './baseApi';
-import { getListItems } from './pagination';
 
 const promotionListSchema = createListSchema(promotionSchema);
 

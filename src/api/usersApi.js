@@ -1,9 +1,9 @@
+import { getListItems } from '@calendula/domain/client/pagination.js';
 import { codeSentSchema } from '@calendula/domain/schemas/auth.js';
 import { createListSchema } from '@calendula/domain/schemas/common.js';
 import { addressSchema, userSchema } from '@calendula/domain/schemas/users.js';
 import { z } from 'zod';
 import { baseApi } from './baseApi';
-import { getListItems } from './pagination';
 
 // sessionListeners applies the results of getMe, updateMe and confirmDeletion to the session.
 export const usersApi = baseApi

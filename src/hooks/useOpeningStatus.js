@@ -1,4 +1,9 @@
 import {
+  formatDayMonth,
+  formatTime,
+} from '@calendula/domain/client/formatDate.js';
+import { formatClosingTime } from '@calendula/domain/client/formatOpeningHours.js';
+import {
   MS_PER_MINUTE,
   countDaysBetween,
   getMoscowDate,
@@ -6,8 +11,6 @@ import {
 } from '@calendula/domain/moscowTime.js';
 import { WEEKDAYS, getOpeningState } from '@calendula/domain/openingHours.js';
 import { useTranslation } from 'react-i18next';
-import { formatDayMonth, formatTime } from '../utils/formatDate';
-import { formatClosingTime } from '../utils/formatOpeningHours';
 import useNow from './useNow';
 
 const APPEARANCE_BY_STATUS = {

@@ -1,5 +1,5 @@
+import { isRetryableError } from '@calendula/domain/client/apiErrors.js';
 import { useRef, useState } from 'react';
-import { isRetryableError } from '../api/apiErrors';
 import { showErrorToast } from '../utils/showErrorToast';
 
 /**

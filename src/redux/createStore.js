@@ -1,8 +1,8 @@
+import { createClientError } from '@calendula/domain/client/apiErrors.js';
+import { createApiClient } from '@calendula/domain/client/createApiClient.js';
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { PERSIST, FLUSH, REHYDRATE, persistStore } from 'redux-persist';
-import { createClientError } from '../api/apiErrors';
 import { baseApi } from '../api/baseApi';
-import { createApiClient } from '../api/client/createApiClient';
 import { createTokenStore } from '../api/client/createTokenStore';
 import { showErrorToast } from '../utils/showErrorToast';
 import { createRootReducer } from './createRootReducer';

@@ -1,11 +1,11 @@
 import { BONUS_ACCRUAL_PERCENT } from '@calendula/domain/bonuses.js';
+import { formatDayMonth } from '@calendula/domain/client/formatDate.js';
 import { formatInteger } from '@calendula/domain/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../styles/colors';
 import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
-import { formatDayMonth } from '../../utils/formatDate';
 import Petals from '../artwork/Petals';
 import AppText from '../view/AppText';
 import Card from '../view/Card';

@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import useNow from '../../hooks/useNow';
-import usePharmacy from '../../hooks/usePharmacy';
-import { formatDateTime } from '../../utils/formatDate';
-import ListCard from '../view/ListCard';
-import ListRow from '../view/ListRow';
-import CompactPickupCode from './CompactPickupCode';
 import {
   describeOrderStatus,
   formatDeliverySlot,
   getPickupDeadline,
-} from './describeOrder';
+} from '@calendula/domain/client/describeOrder.js';
+import { formatDateTime } from '@calendula/domain/client/formatDate.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import useNow from '../../hooks/useNow';
+import usePharmacy from '../../hooks/usePharmacy';
+import ListCard from '../view/ListCard';
+import ListRow from '../view/ListRow';
+import CompactPickupCode from './CompactPickupCode';
 
 export default function ActiveOrderCard({ order }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
+import { formatAddress } from '@calendula/domain/client/formatAddress.js';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useGetAddressesQuery } from '../../api/usersApi';
 import { cartAddressSelected, selectCart } from '../../redux/slices/cartSlice';
-import { formatAddress } from '../../utils/formatAddress';
 import RadioRow from '../form/RadioRow';
 import BottomSheet from '../modals/BottomSheet';
 import Button from '../view/Button';

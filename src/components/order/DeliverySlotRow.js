@@ -1,15 +1,18 @@
+import { formatDeliverySlot } from '@calendula/domain/client/describeOrder.js';
+import {
+  formatRelativeDay,
+  formatTime,
+} from '@calendula/domain/client/formatDate.js';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import useNow from '../../hooks/useNow';
 import { cartSlotSelected, selectCart } from '../../redux/slices/cartSlice';
-import { formatRelativeDay, formatTime } from '../../utils/formatDate';
 import BottomSheet from '../modals/BottomSheet';
 import AppText from '../view/AppText';
 import Chip from '../view/Chip';
 import ChipRow from '../view/ChipRow';
 import ListRow from '../view/ListRow';
-import { formatDeliverySlot } from './describeOrder';
 
 export default function DeliverySlotRow({ slots }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
+import { formatDateTime } from '@calendula/domain/client/formatDate.js';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectIsOffline } from '../../redux/slices/networkSlice';
-import { formatDateTime } from '../../utils/formatDate';
 import AppText from '../view/AppText';
 
 /** Says how old a stock row is. Drawn only offline. */

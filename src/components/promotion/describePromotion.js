@@ -1,5 +1,5 @@
+import { formatDayMonth } from '@calendula/domain/client/formatDate.js';
 import i18n from '../../i18n';
-import { formatDayMonth } from '../../utils/formatDate';
 
 /** `по 31 января` */
 export function formatPromotionEnd({ endsAt }) {

@@ -1,6 +1,6 @@
+import { calculateBackoffDelay } from '@calendula/domain/client/calculateBackoffDelay.js';
 import { isAnyOf } from '@reduxjs/toolkit';
 import { baseApi } from '../../api/baseApi';
-import { calculateBackoffDelay } from '../calculateBackoffDelay';
 import {
   appForegrounded,
   appStarted,

@@ -1,3 +1,4 @@
+import { getPageItems } from '@calendula/domain/client/pagination.js';
 import { isAnyOf } from '@reduxjs/toolkit';
 import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query/react';
 import {
@@ -5,7 +6,6 @@ import {
   ORDER_CHANGE_TAGS,
   ordersApi,
 } from '../../api/ordersApi';
-import { getPageItems } from '../../api/pagination';
 import i18n from '../../i18n';
 import { appStarted, socketConnected } from '../lifecycleActions';
 import { recentReadStored, selectStoredReads } from '../slices/readCacheSlice';

@@ -1,5 +1,5 @@
+import { calculateBackoffDelay } from '@calendula/domain/client/calculateBackoffDelay.js';
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
-import { calculateBackoffDelay } from '../calculateBackoffDelay';
 import {
   appForegrounded,
   appStarted,

@@ -1,4 +1,4 @@
-import { isRetryableError } from '../../api/apiErrors';
+import { isRetryableError } from '@calendula/domain/client/apiErrors.js';
 import { usersApi } from '../../api/usersApi';
 import {
   guestFavoritePharmacyChanged,

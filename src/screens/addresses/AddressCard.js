@@ -1,10 +1,10 @@
+import { formatAddress } from '@calendula/domain/client/formatAddress.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/view/Card';
 import IconButton from '../../components/view/IconButton';
 import ListRow from '../../components/view/ListRow';
 import { spacing } from '../../styles/layout';
-import { formatAddress } from '../../utils/formatAddress';
 
 export default function AddressCard({ address, onEdit, onDelete }) {
   const { t } = useTranslation();

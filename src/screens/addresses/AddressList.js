@@ -1,10 +1,10 @@
+import { formatAddress } from '@calendula/domain/client/formatAddress.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteAddressMutation } from '../../api/usersApi';
 import ConfirmSheet from '../../components/modals/ConfirmSheet';
 import EmptyState from '../../components/view/EmptyState';
 import ScreenScrollView from '../../components/view/ScreenScrollView';
-import { formatAddress } from '../../utils/formatAddress';
 import { showToast } from '../../utils/showToast';
 import AddressCard from './AddressCard';
 

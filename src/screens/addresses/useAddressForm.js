@@ -1,3 +1,4 @@
+import { createFormValidator } from '@calendula/domain/client/createFormValidator.js';
 import { coordinatesShape } from '@calendula/domain/schemas/common.js';
 import { addressInputSchema } from '@calendula/domain/schemas/users.js';
 import { useFormik } from 'formik';
@@ -14,7 +15,6 @@ import useRequireSignIn from '../../hooks/useRequireSignIn';
 import useWrite from '../../hooks/useWrite';
 import { cartAddressSelected } from '../../redux/slices/cartSlice';
 import { selectPosition } from '../../redux/slices/locationSlice';
-import { createFormValidator } from '../../utils/createFormValidator';
 import { showToast } from '../../utils/showToast';
 
 const formSchema = addressInputSchema

@@ -1,3 +1,4 @@
+import { createFormValidator } from '@calendula/domain/client/createFormValidator.js';
 import { formatInteger } from '@calendula/domain/money.js';
 import { bonusSpendSchema } from '@calendula/domain/schemas/cart.js';
 import { FormikProvider, useFormik } from 'formik';
@@ -6,7 +7,6 @@ import { z } from 'zod';
 import FormTextField from '../../components/form/FormTextField';
 import BottomSheet from '../../components/modals/BottomSheet';
 import Button from '../../components/view/Button';
-import { createFormValidator } from '../../utils/createFormValidator';
 
 export default function BonusSheet({ isVisible, quote, onSubmit, onClose }) {
   const { t } = useTranslation();

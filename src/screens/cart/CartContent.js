@@ -1,6 +1,6 @@
+import { isConnectionError } from '@calendula/domain/client/apiErrors.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { isConnectionError } from '../../api/apiErrors';
 import FulfilmentCard from '../../components/order/FulfilmentCard';
 import PriceBreakdown from '../../components/order/PriceBreakdown';
 import ListCard from '../../components/view/ListCard';

@@ -1,3 +1,4 @@
+import { createFormValidator } from '@calendula/domain/client/createFormValidator.js';
 import { enteredCouponCodeSchema } from '@calendula/domain/schemas/cart.js';
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,6 @@ import Button from '../../components/view/Button';
 import SectionHeader from '../../components/view/SectionHeader';
 import { selectIsSignedIn } from '../../redux/slices/sessionSlice';
 import { applyCoupon } from '../../redux/thunks/cartThunks';
-import { createFormValidator } from '../../utils/createFormValidator';
 import CouponCard from '../loyalty/CouponCard';
 
 const formSchema = z.object({

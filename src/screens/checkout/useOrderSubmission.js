@@ -1,8 +1,8 @@
+import { isRetryableError } from '@calendula/domain/client/apiErrors.js';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { isRetryableError } from '../../api/apiErrors';
 import useWrite from '../../hooks/useWrite';
 import { placeOrder } from '../../redux/thunks/orderThunks';
 import { describeQuoteChanges } from './describeQuoteChanges';

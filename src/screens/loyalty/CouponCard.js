@@ -1,3 +1,4 @@
+import { formatDayMonth } from '@calendula/domain/client/formatDate.js';
 import { formatInteger, formatKopecks } from '@calendula/domain/money.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import Button from '../../components/view/Button';
 import Icon from '../../components/view/Icon';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/layout';
-import { formatDayMonth } from '../../utils/formatDate';
 
 function formatDiscount({ discountType, value }) {
   return discountType === 'percent'

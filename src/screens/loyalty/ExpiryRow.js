@@ -1,4 +1,5 @@
 import { BONUS_WARNING_DAYS } from '@calendula/domain/bonuses.js';
+import { formatDayMonth } from '@calendula/domain/client/formatDate.js';
 import { formatInteger } from '@calendula/domain/money.js';
 import { countDaysBetween } from '@calendula/domain/moscowTime.js';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import Badge from '../../components/view/Badge';
 import Icon from '../../components/view/Icon';
 import RichText from '../../components/view/RichText';
 import { spacing } from '../../styles/layout';
-import { formatDayMonth } from '../../utils/formatDate';
 
 export default function ExpiryRow({ expiry: { amount, expiresAt }, today }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
+import { getPageItems } from '@calendula/domain/client/pagination.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { getPageItems } from '../../api/pagination';
 import ListCard from '../../components/view/ListCard';
 import ListRow from '../../components/view/ListRow';
 import QueryState from '../../components/view/QueryState';

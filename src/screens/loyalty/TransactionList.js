@@ -1,9 +1,9 @@
+import { getPageItems } from '@calendula/domain/client/pagination.js';
 import { toMoscowMoment } from '@calendula/domain/moscowTime.js';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getPageItems } from '../../api/pagination';
 import EmptyState from '../../components/view/EmptyState';
 import ListCard from '../../components/view/ListCard';
 import PagedList from '../../components/view/PagedList';

@@ -1,10 +1,13 @@
+import {
+  formatFullDate,
+  formatRelativeDateTime,
+} from '@calendula/domain/client/formatDate.js';
 import { formatInteger } from '@calendula/domain/money.js';
 import { getMoscowDate } from '@calendula/domain/moscowTime.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/view/AppText';
 import ListRow from '../../components/view/ListRow';
-import { formatFullDate, formatRelativeDateTime } from '../../utils/formatDate';
 
 function getTitle(t, { type, reason, orderNumber }) {
   if (type === 'adjustment') {

@@ -1,18 +1,18 @@
+import {
+  describeOrderStatus,
+  formatOrderDestination,
+} from '@calendula/domain/client/describeOrder.js';
+import { formatRelativeDateTime } from '@calendula/domain/client/formatDate.js';
 import { formatKopecks } from '@calendula/domain/money.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import CompactPickupCode from '../../components/order/CompactPickupCode';
-import {
-  describeOrderStatus,
-  formatOrderDestination,
-} from '../../components/order/describeOrder';
 import ProductImage from '../../components/product/ProductImage';
 import AppText from '../../components/view/AppText';
 import Badge from '../../components/view/Badge';
 import Card from '../../components/view/Card';
 import { spacing } from '../../styles/layout';
-import { formatRelativeDateTime } from '../../utils/formatDate';
 
 const MAX_IMAGE_COUNT = 3;
 

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import {
   formatDeliverySlot,
   formatOrderDestination,
-} from '../../components/order/describeOrder';
+} from '@calendula/domain/client/describeOrder.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import PharmacyStatusText from '../../components/order/PharmacyStatusText';
 import ListCard from '../../components/view/ListCard';
 import ListRow from '../../components/view/ListRow';

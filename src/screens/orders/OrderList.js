@@ -1,7 +1,7 @@
+import { getPageItems } from '@calendula/domain/client/pagination.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useGetOrdersInfiniteQuery } from '../../api/ordersApi';
-import { getPageItems } from '../../api/pagination';
 import EmptyState from '../../components/view/EmptyState';
 import PagedList from '../../components/view/PagedList';
 import QueryState from '../../components/view/QueryState';

@@ -1,16 +1,16 @@
-import { isOrderActive } from '@calendula/domain/orderStatus.js';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   describeOrderStatus,
   getPickupDeadline,
-} from '../../components/order/describeOrder';
+} from '@calendula/domain/client/describeOrder.js';
+import { formatDeadline } from '@calendula/domain/client/formatDate.js';
+import { isOrderActive } from '@calendula/domain/orderStatus.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Card from '../../components/view/Card';
 import Icon from '../../components/view/Icon';
 import ListRow from '../../components/view/ListRow';
 import RichText from '../../components/view/RichText';
 import { sizes, spacing } from '../../styles/layout';
-import { formatDeadline } from '../../utils/formatDate';
 import PickupCode from './PickupCode';
 
 export default function OrderStatusCard({ order, pharmacy }) {

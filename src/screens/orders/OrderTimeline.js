@@ -1,3 +1,4 @@
+import { formatRelativeDateTime } from '@calendula/domain/client/formatDate.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/view/AppText';
@@ -5,7 +6,6 @@ import Card from '../../components/view/Card';
 import Icon from '../../components/view/Icon';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/layout';
-import { formatRelativeDateTime } from '../../utils/formatDate';
 import { listTimelineSteps } from './listTimelineSteps';
 
 const MARKER_SIZE = 24;

@@ -1,8 +1,8 @@
+import { formatIntervals } from '@calendula/domain/client/formatOpeningHours.js';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/view/AppText';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/layout';
-import { formatIntervals } from '../../utils/formatOpeningHours';
 
 export default function HoursRow({
   label,

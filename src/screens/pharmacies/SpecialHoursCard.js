@@ -1,9 +1,9 @@
+import { formatRelativeDay } from '@calendula/domain/client/formatDate.js';
 import { listUpcomingSpecialHours } from '@calendula/domain/openingHours.js';
 import { useTranslation } from 'react-i18next';
 import Card from '../../components/view/Card';
 import SectionHeader from '../../components/view/SectionHeader';
 import useNow from '../../hooks/useNow';
-import { formatRelativeDay } from '../../utils/formatDate';
 import HoursRow from './HoursRow';
 
 export default function SpecialHoursCard({ pharmacy }) {

@@ -1,8 +1,8 @@
+import { formatIntervals } from '@calendula/domain/client/formatOpeningHours.js';
 import { listWeekSchedule } from '@calendula/domain/openingHours.js';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/view/AppText';
 import useNow from '../../hooks/useNow';
-import { formatIntervals } from '../../utils/formatOpeningHours';
 
 export default function TodayHours({ pharmacy }) {
   const { t } = useTranslation();

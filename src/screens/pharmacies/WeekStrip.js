@@ -1,3 +1,7 @@
+import {
+  formatClosingTime,
+  formatIntervals,
+} from '@calendula/domain/client/formatOpeningHours.js';
 import { listWeekSchedule } from '@calendula/domain/openingHours.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,10 +9,6 @@ import AppText from '../../components/view/AppText';
 import useNow from '../../hooks/useNow';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/layout';
-import {
-  formatClosingTime,
-  formatIntervals,
-} from '../../utils/formatOpeningHours';
 import TodayHours from './TodayHours';
 
 function formatDaySpan(t, intervals) {

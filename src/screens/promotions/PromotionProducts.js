@@ -1,3 +1,4 @@
+import { formatDayMonth } from '@calendula/domain/client/formatDate.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ProductList from '../../components/product/ProductList';
@@ -6,7 +7,6 @@ import AppText from '../../components/view/AppText';
 import EmptyState from '../../components/view/EmptyState';
 import SectionHeader from '../../components/view/SectionHeader';
 import { spacing } from '../../styles/layout';
-import { formatDayMonth } from '../../utils/formatDate';
 import PromotionCard from './PromotionCard';
 
 export default function PromotionProducts({ promotion }) {

@@ -1,4 +1,5 @@
 import { parseScannedCode } from '@calendula/domain/barcodes.js';
+import { createFormValidator } from '@calendula/domain/client/createFormValidator.js';
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,7 +9,6 @@ import Button from '../../components/view/Button';
 import Card from '../../components/view/Card';
 import SectionHeader from '../../components/view/SectionHeader';
 import { spacing } from '../../styles/layout';
-import { createFormValidator } from '../../utils/createFormValidator';
 import LookupError from './LookupError';
 
 const formSchema = z.object({

@@ -1,7 +1,7 @@
+import { isConnectionError } from '@calendula/domain/client/apiErrors.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isConnectionError } from '../../api/apiErrors';
 import Button from '../../components/view/Button';
 import ListRow from '../../components/view/ListRow';
 import { spacing } from '../../styles/layout';

@@ -1,3 +1,4 @@
+import { createFormValidator } from '@calendula/domain/client/createFormValidator.js';
 import { codeRequestSchema } from '@calendula/domain/schemas/auth.js';
 import { FormikProvider, useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import CodeForm from '../../components/account/CodeForm';
 import FormTextField from '../../components/form/FormTextField';
 import Button from '../../components/view/Button';
 import useCodeRequest from '../../hooks/useCodeRequest';
-import { createFormValidator } from '../../utils/createFormValidator';
 import StepLayout from './StepLayout';
 
 /** The email step, then the code step. */

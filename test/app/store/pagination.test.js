@@ -1,5 +1,5 @@
+import { getPageItems } from '@calendula/domain/client/pagination.js';
 import { ordersApi } from '../../../src/api/ordersApi';
-import { getPageItems } from '../../../src/api/pagination';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { startStore } from '../support/startStore';
 

@@ -1,5 +1,5 @@
+import { sendHttpRequest } from '@calendula/domain/client/sendHttpRequest.js';
 import { z } from 'zod';
-import { sendHttpRequest } from '../../../src/api/client/sendHttpRequest';
 import { createErrorResponse, hangRequest } from '../support/requestHandlers';
 
 function sendRequest(fetch, request) {

@@ -1,6 +1,6 @@
+import { createClientError } from '@calendula/domain/client/apiErrors.js';
 import { act, renderHook } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
-import { createClientError } from '../../../src/api/apiErrors';
 import useWrite from '../../../src/hooks/useWrite';
 
 const REJECTION = {

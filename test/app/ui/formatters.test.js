@@ -1,10 +1,10 @@
-import i18n from '../../../src/i18n';
 import {
   formatDayMonth,
   formatDeadline,
   formatRelativeDateTime,
   formatRelativeDay,
-} from '../../../src/utils/formatDate';
+} from '@calendula/domain/client/formatDate.js';
+import i18n from '../../../src/i18n';
 import { formatDistance } from '../../../src/utils/formatDistance';
 import { getPackType } from '../../../src/utils/getPackType';
 
