@@ -12,8 +12,7 @@ import { cardBarcodeSchema } from './loyalty.js';
 const discountTypeSchema = z.enum(['percent', 'fixed'], 'required');
 
 /** A code as somebody typed it; it need not exist. */
-export const couponCodeSchema =
-  createTextSchema(40).transform(normalizeCouponCode);
+const couponCodeSchema = createTextSchema(40).transform(normalizeCouponCode);
 
 export const couponSchema = z.object({
   code: z.string(),

@@ -17,6 +17,15 @@ export function createLedgerModel() {
     addBonuses(Array(amount).fill(dayIndex + lifetimeDays));
   }
 
+  function listExpiringBonuses() {
+    return [...new Set(bonuses)]
+      .filter(lastDayIndex => lastDayIndex <= dayIndex + 30)
+      .map(lastDayIndex => ({
+        amount: bonuses.filter(bonus => bonus === lastDayIndex).length,
+        remainingDays: lastDayIndex - dayIndex,
+      }));
+  }
+
   return {
     creditBonuses,
 
@@ -48,9 +57,7 @@ export function createLedgerModel() {
 
     getTotals: () => ({
       balance: bonuses.length,
-      expiringAmount: bonuses.filter(
-        lastDayIndex => lastDayIndex <= dayIndex + 30,
-      ).length,
+      expiringBonuses: listExpiringBonuses(),
       paidTotalKopecks,
     }),
   };

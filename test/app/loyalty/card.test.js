@@ -3,13 +3,10 @@ import { selectCart } from '../../../src/redux/slices/cartSlice';
 import { renderApp } from '../support/renderApp';
 import { createErrorResponse, matchRequests } from '../support/requestHandlers';
 import { setUpTestServer } from '../support/setUpTestServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 const route = { name: 'LoyaltyTab' };
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** A customer with 500 bonuses, of which 200 expire on 24 January. */
 async function createCardholder() {

@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 import { setListViewportHeight } from '../support/setListViewportHeight';
 import { setUpTestServer } from '../support/setUpTestServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 const route = { name: 'BonusHistory' };
@@ -76,9 +77,7 @@ test('leads from an empty history to the catalog', async () => {
     route,
   });
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Перейти в каталог' }),
-  );
+  await pressButton('Перейти в каталог');
 
   expect(app.getRoute().name).toBe('CatalogTab');
 });

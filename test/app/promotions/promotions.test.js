@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 const route = { name: 'Promotions' };
@@ -24,11 +25,7 @@ test("opens a promotion's products from the carousel on Home", async () => {
   await createPromotion();
   await renderApp({ server });
 
-  await userEvent.press(
-    await screen.findByRole('button', {
-      name: 'Витамины на всю зиму, по 31 января',
-    }),
-  );
+  await pressButton('Витамины на всю зиму, по 31 января');
 
   await waitFor(() => {
     expect(screen.getByText('С 14 января по 31 января')).toBeOnTheScreen();
@@ -83,7 +80,7 @@ test('says that a promotion has ended, and leads to the current ones', async () 
   });
   expect(await screen.findByText('Акция закончилась')).toBeOnTheScreen();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Все акции' }));
+  await pressButton('Все акции');
 
   expect(app.getRoute().name).toBe('Promotions');
 });

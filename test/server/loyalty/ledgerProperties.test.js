@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { sumBonusAmounts } from '@calendula/domain/bonuses.js';
 import {
   addDays,
+  countDaysBetween,
   getMoscowDate,
   MS_PER_DAY,
   MS_PER_MINUTE,
@@ -146,6 +147,7 @@ const stepArbitrary = fc.record({
 });
 
 async function assertCardMatchesModel(state) {
+  const today = getMoscowDate(server.clock.getNow());
   const { balance, expiringBonuses, paidTotalKopecks } = await getTestCard(
     server,
     state,
@@ -155,7 +157,10 @@ async function assertCardMatchesModel(state) {
   assert.deepEqual(
     {
       balance,
-      expiringAmount: sumBonusAmounts(expiringBonuses),
+      expiringBonuses: expiringBonuses.map(({ amount, expiresAt }) => ({
+        amount,
+        remainingDays: countDaysBetween(today, expiresAt),
+      })),
       paidTotalKopecks,
     },
     state.model.getTotals(),
