@@ -1,0 +1,3 @@
+export default function Logo() {
+  return <img className="logo" src="/assets/logo.svg" alt="" />;
+}
