@@ -27,7 +27,7 @@ const STORED_SLICES = {
   cart: { version: 1 },
   recentSearches: { version: 1 },
   courses: { version: 1 },
-  chat: { version: 1 },
+  chat: { version: 1, blacklist: ['olderMessages', 'syncError'] },
   pinnedReads: { version: 1 },
   recentReads: { version: 1, throttle: RECENT_READS_WRITE_INTERVAL_MS },
 };

@@ -1,1 +1,7 @@
-export default [];
+import ChatScreen from './ChatScreen';
+import PhotoScreen from './PhotoScreen';
+
+export default [
+  { name: 'Chat', component: ChatScreen },
+  { name: 'ChatPhoto', component: PhotoScreen },
+];

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import AppPressable from '../../components/view/AppPressable';
 import AppText from '../../components/view/AppText';
 import Card from '../../components/view/Card';
+import CountBadge from '../../components/view/CountBadge';
 import IconTile from '../../components/view/IconTile';
+import { selectUnreadCount } from '../../redux/slices/chatSelectors';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/layout';
 import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
@@ -12,6 +15,7 @@ import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 export default function Shortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const unreadCount = useSelector(selectUnreadCount);
 
   const shortcuts = [
     {
@@ -28,6 +32,7 @@ export default function Shortcuts() {
       route: 'Chat',
       icon: 'chat-processing-outline',
       label: t('home.shortcuts.chat'),
+      count: unreadCount,
     },
     {
       route: 'Promotions',
@@ -38,13 +43,19 @@ export default function Shortcuts() {
 
   return (
     <Card style={styles.card}>
-      {shortcuts.map(({ route, icon, label }) => (
+      {shortcuts.map(({ route, icon, label, count }) => (
         <AppPressable
           key={route}
+          aria-label={
+            count > 0 ? `${label}, ${t('chat.unread', { count })}` : label
+          }
           style={styles.shortcut}
           onPress={() => navigation.navigate(route)}
         >
-          <IconTile isRound icon={icon} style={styles.icon} />
+          <View>
+            <IconTile isRound icon={icon} style={styles.icon} />
+            {count > 0 && <CountBadge count={count} />}
+          </View>
           <AppText
             variant="caption"
             weight="bold"

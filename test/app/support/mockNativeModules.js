@@ -1,4 +1,5 @@
 /* eslint-env jest */
+import { Buffer } from 'node:buffer';
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
@@ -18,3 +19,13 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
       key !== 'interaction-manager-deprecated' && warnOnce(key, message),
   };
 });
+
+// React Native implements FileReader natively, and Node has none.
+global.FileReader = class {
+  async readAsDataURL(blob) {
+    const bytes = Buffer.from(await blob.arrayBuffer());
+
+    this.result = `data:${blob.type};base64,${bytes.toString('base64')}`;
+    this.onload();
+  }
+};

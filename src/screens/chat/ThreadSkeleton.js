@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Skeleton from '../../components/view/Skeleton';
+import { radii, screenPadding, spacing } from '../../styles/layout';
+
+export default function ThreadSkeleton() {
+  const { t } = useTranslation();
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.thread}
+    >
+      <Skeleton
+        width="60%"
+        height={56}
+        radius={radii.card}
+        style={styles.outgoing}
+      />
+      <Skeleton width="80%" height={100} radius={radii.card} />
+      <Skeleton
+        width="45%"
+        height={56}
+        radius={radii.card}
+        style={styles.outgoing}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thread: {
+    ...screenPadding,
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    overflow: 'hidden',
+  },
+  outgoing: { alignSelf: 'flex-end' },
+});
