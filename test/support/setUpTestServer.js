@@ -9,3 +9,11 @@ export async function setUpTestServer(options) {
   after(() => server.close());
   return server;
 }
+
+/** Starts a server for one test alone. */
+export async function startServerForTest(testContext, options) {
+  const server = await startTestServer(options);
+  testContext.after(server.close);
+
+  return server;
+}

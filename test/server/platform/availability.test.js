@@ -5,15 +5,8 @@ import { startServerProcess } from '../../../dev/startServerProcess.js';
 import { assertApiError } from '../../support/assertions.js';
 import { lockTable } from '../../support/lockTable.js';
 import { runConcurrently } from '../../support/runConcurrently.js';
-import { startTestServer } from '../../support/startTestServer.js';
+import { startServerForTest } from '../../support/setUpTestServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
-
-async function startServerForTest(testContext, options) {
-  const server = await startTestServer(options);
-  testContext.after(server.close);
-
-  return server;
-}
 
 test('answers 503 when a statement times out', async testContext => {
   const server = await startServerForTest(testContext, {
