@@ -28,9 +28,7 @@ export default function MessageProduct({ product, hasOffer }) {
             {product.name}
           </AppText>
           {Boolean(details) && (
-            <AppText color="textSecondary" numberOfLines={3}>
-              {details}
-            </AppText>
+            <AppText color="textSecondary">{details}</AppText>
           )}
           <Badge
             label={product.rx ? t('product.rx') : t('product.otc')}
