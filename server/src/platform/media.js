@@ -2,20 +2,27 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import express from 'express';
-import multer from 'multer';
 import sharp from 'sharp';
 import { ApiError } from './errors.js';
 import { calculateSha256 } from './secrets.js';
 
-const MAX_IMAGE_MEGABYTES = 10;
 const MAX_IMAGE_MEGAPIXELS = 50;
 const IMAGE_FORMATS = ['jpeg', 'png', 'webp', 'gif'];
 const PUBLIC_IMAGE_SIZES_PX = { list: 320, full: 1200 };
 
 sharp.cache(false);
 
-/** Re-encodes an image as upright WebP without metadata. Returns `{data, info: {width, height}}`. */
-export async function encodeImage(bytes, maxSizePx) {
+// WebP is smaller and keeps transparency; JPEG encodes five times as fast.
+const ENCODERS = {
+  webp: image => image.webp({ quality: 85, effort: 2 }),
+  jpeg: image =>
+    image
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 85, optimiseCoding: false }),
+};
+
+/** Re-encodes an image upright and without metadata. Returns `{data, info: {width, height}}`. */
+export async function encodeImage(bytes, maxSizePx, outputFormat) {
   try {
     const image = sharp(bytes, {
       limitInputPixels: MAX_IMAGE_MEGAPIXELS * 1e6,
@@ -28,10 +35,9 @@ export async function encodeImage(bytes, maxSizePx) {
       );
     }
 
-    return await image
+    return await ENCODERS[outputFormat](image)
       .autoOrient()
       .resize(maxSizePx, maxSizePx, { fit: 'inside', withoutEnlargement: true })
-      .webp({ quality: 85, effort: 2 })
       .toBuffer({ resolveWithObject: true });
   } catch (error) {
     throw error.message.includes('pixel limit')
@@ -59,7 +65,7 @@ export async function savePublicImage({ mediaDirectory, collection, bytes }) {
   const imageId = calculateSha256(bytes).toString('hex').slice(0, 32);
 
   for (const [sizeName, sizePx] of Object.entries(PUBLIC_IMAGE_SIZES_PX)) {
-    const { data } = await encodeImage(bytes, sizePx);
+    const { data } = await encodeImage(bytes, sizePx, 'webp');
     await writeMediaFile(
       path.join(
         mediaDirectory,
@@ -86,29 +92,4 @@ export function servePublicImages(mediaDirectory) {
     index: false,
     redirect: false,
   });
-}
-
-const parseUpload = multer({
-  limits: { fileSize: MAX_IMAGE_MEGABYTES * 2 ** 20, files: 1, fields: 10 },
-}).single('file');
-
-/** Returns the bytes of the multipart field `file`. */
-export async function readUploadedFile(request, response) {
-  const error = await new Promise(resolve =>
-    parseUpload(request, response, resolve),
-  );
-
-  if (error?.code === 'LIMIT_FILE_SIZE') {
-    throw new ApiError(413, 'IMAGE_TOO_LARGE', error.message, {
-      maxMegabytes: MAX_IMAGE_MEGABYTES,
-    });
-  }
-  if (error || !request.file) {
-    throw new ApiError(
-      400,
-      'FILE_REQUIRED',
-      error?.message ?? 'The multipart field "file" is missing',
-    );
-  }
-  return request.file.buffer;
 }

@@ -67,7 +67,7 @@ test('opens a private photo at full size, with no token in a URL', async () => {
   await pressButton('Открыть фото');
 
   expect((await screen.findByLabelText('Фото')).props.source.uri).toMatch(
-    /^data:image\/webp;base64,UklGR/,
+    /^data:image\/jpeg;base64,\/9j\//,
   );
   expect(app.requests.filter(request => request.includes(attachment))).toEqual([
     `GET ${attachment}?size=preview`,

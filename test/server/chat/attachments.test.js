@@ -54,7 +54,7 @@ test('stores a photo upright and without its location', async () => {
   const { format, width, height, exif } = await sharp(response.body).metadata();
   assert.deepEqual(
     { format, width, height, exif },
-    { format: 'webp', width: 40, height: 60, exif: undefined },
+    { format: 'jpeg', width: 40, height: 60, exif: undefined },
   );
   assert.equal(response.headers['cache-control'], 'no-store');
 });

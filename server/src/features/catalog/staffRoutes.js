@@ -2,7 +2,7 @@ import { serialIdParamsSchema } from '@calendula/domain/schemas/common.js';
 import { productImageParamsSchema } from '@calendula/domain/schemas/products.js';
 import { parseInput } from '../../platform/errors.js';
 import { requireStaff } from '../../platform/guards.js';
-import { readUploadedFile } from '../../platform/media.js';
+import { processUpload } from '../../platform/uploads.js';
 import { addProductImage, removeProductImage } from '../products/images.js';
 import { createSearchHandler, parsePricing } from './requests.js';
 import { getProduct } from './service.js';
@@ -22,13 +22,14 @@ export function registerCatalogStaffRoutes(app, context) {
     async (request, response) => {
       const { id } = parseInput(serialIdParamsSchema, request.params);
       const pricing = parsePricing(context, request);
-      const bytes = await readUploadedFile(request, response);
 
-      await addProductImage(context, {
-        productId: id,
-        staff: request.staff,
-        bytes,
-      });
+      await processUpload(request, response, bytes =>
+        addProductImage(context, {
+          productId: id,
+          staff: request.staff,
+          bytes,
+        }),
+      );
       response.status(201).json(await getProduct(pool, id, pricing));
     },
   );

@@ -26,15 +26,15 @@ function getAttachmentDirectory({ mediaDirectory }, { id, userId }) {
 }
 
 function getAttachmentFilePath(config, attachment, size) {
-  return path.join(getAttachmentDirectory(config, attachment), `${size}.webp`);
+  return path.join(getAttachmentDirectory(config, attachment), `${size}.jpg`);
 }
 
 export async function saveAttachment(
   { pool, config, clock },
   { userId, bytes },
 ) {
-  const full = await encodeImage(bytes, FULL_SIZE_PX);
-  const preview = await encodeImage(full.data, PREVIEW_SIZE_PX);
+  const full = await encodeImage(bytes, FULL_SIZE_PX, 'jpeg');
+  const preview = await encodeImage(full.data, PREVIEW_SIZE_PX, 'jpeg');
   const { width, height } = full.info;
   const expiresAt = addMilliseconds(
     clock.getNow(),
@@ -72,7 +72,7 @@ export async function retainAttachment(client, { attachmentPath, userId }) {
   ).id;
 }
 
-/** Returns WebP bytes. Staff omit `userId`. */
+/** Returns JPEG bytes. Staff omit `userId`. */
 export async function readAttachment(
   { pool, config },
   { attachmentId, userId, size },

@@ -4,7 +4,7 @@ import {
 } from '@calendula/domain/schemas/chat.js';
 import { parseInput } from '../../platform/errors.js';
 import { requireUser } from '../../platform/guards.js';
-import { readUploadedFile } from '../../platform/media.js';
+import { processUpload } from '../../platform/uploads.js';
 import { readAttachment, saveAttachment } from './attachments.js';
 import { findConversationOfUser } from './conversationQueries.js';
 import { getMessagePage, markMessagesRead } from './messages.js';
@@ -40,9 +40,11 @@ export function registerChatRoutes(app, context) {
   app.post('/chat/attachments', requireUser, async (request, response) => {
     const userId = request.user.id;
     await rateLimiter.countAttempt(UPLOAD_LIMIT, userId);
-    const bytes = await readUploadedFile(request, response);
+    const attachment = await processUpload(request, response, bytes =>
+      saveAttachment(context, { userId, bytes }),
+    );
 
-    response.status(201).json(await saveAttachment(context, { userId, bytes }));
+    response.status(201).json(attachment);
   });
 
   app.get('/chat/attachments/:id', requireUser, async (request, response) => {
@@ -51,6 +53,6 @@ export function registerChatRoutes(app, context) {
       userId: request.user.id,
     });
 
-    response.type('webp').send(bytes);
+    response.type('jpeg').send(bytes);
   });
 }

@@ -7,7 +7,7 @@ import {
 import { uuidParamsSchema } from '@calendula/domain/schemas/common.js';
 import { parseInput } from '../../platform/errors.js';
 import { requireStaff } from '../../platform/guards.js';
-import { readUploadedFile } from '../../platform/media.js';
+import { processUpload } from '../../platform/uploads.js';
 import { readAttachment, saveAttachment } from './attachments.js';
 import {
   getConversation,
@@ -66,11 +66,11 @@ export function registerChatStaffRoutes(app, context) {
     guard,
     async (request, response) => {
       const { userId } = await getRequestedConversation(request);
-      const bytes = await readUploadedFile(request, response);
+      const attachment = await processUpload(request, response, bytes =>
+        saveAttachment(context, { userId, bytes }),
+      );
 
-      response
-        .status(201)
-        .json(await saveAttachment(context, { userId, bytes }));
+      response.status(201).json(attachment);
     },
   );
 
@@ -97,6 +97,6 @@ export function registerChatStaffRoutes(app, context) {
       parseAttachmentRequest(request),
     );
 
-    response.type('webp').send(bytes);
+    response.type('jpeg').send(bytes);
   });
 }

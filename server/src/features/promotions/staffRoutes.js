@@ -5,7 +5,8 @@ import {
 import { promotionInputSchema } from '@calendula/domain/schemas/promotions.js';
 import { parseInput } from '../../platform/errors.js';
 import { requireStaff } from '../../platform/guards.js';
-import { readUploadedFile, savePublicImage } from '../../platform/media.js';
+import { savePublicImage } from '../../platform/media.js';
+import { processUpload } from '../../platform/uploads.js';
 import { createPage } from '../../platform/paging.js';
 import {
   changePromotion,
@@ -42,11 +43,13 @@ export function registerPromotionStaffRoutes(app, context) {
   });
 
   app.post('/staff/promotions/banners', guard, async (request, response) => {
-    const image = await savePublicImage({
-      mediaDirectory: config.mediaDirectory,
-      collection: 'promotions',
-      bytes: await readUploadedFile(request, response),
-    });
+    const image = await processUpload(request, response, bytes =>
+      savePublicImage({
+        mediaDirectory: config.mediaDirectory,
+        collection: 'promotions',
+        bytes,
+      }),
+    );
 
     response.status(201).json({ image });
   });
