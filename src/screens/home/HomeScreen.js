@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Logo from '../../components/artwork/Logo';
+import NextDoseTile from '../../components/calendar/NextDoseTile';
 import CategoryGrid from '../../components/category/CategoryGrid';
 import BonusTile from '../../components/loyalty/BonusTile';
 import ActiveOrderCard from '../../components/order/ActiveOrderCard';
@@ -46,6 +47,7 @@ export default function HomeScreen({ navigation }) {
         <FavoritePharmacyCard />
         <View style={styles.tiles}>
           <BonusTile style={styles.tile} />
+          <NextDoseTile style={styles.tile} />
         </View>
         <ProductCarousel
           title={t('home.buyAgain')}
