@@ -41,7 +41,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     overflow: 'hidden',
     paddingTop: DRAWING_SIZE + spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingRight: spacing.xxs,
+    paddingLeft: spacing.md,
   },
   circle: {
     position: 'absolute',

@@ -41,12 +41,12 @@ export default function GallerySlide({
 
 const styles = StyleSheet.create({
   slide: { alignItems: 'center', overflow: 'hidden' },
-  // The image's magnified corner extends its own background to the sides of the slide.
+  // The image's magnified edge extends its own background to the sides of the slide.
   backdrop: {
     position: 'absolute',
     width: '100%',
     height: '100%',
-    transformOrigin: 'left top',
+    transformOrigin: '0% 10%',
     transform: [{ scale: BACKDROP_SCALE }],
   },
   image: { backgroundColor: colors.transparent },

@@ -54,8 +54,9 @@ const styles = StyleSheet.create({
   summaryRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
     marginBottom: spacing.xs,
   },
-  summary: { flex: 1 },
+  summary: { flexGrow: 1, maxWidth: '100%' },
 });

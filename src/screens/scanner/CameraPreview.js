@@ -7,7 +7,7 @@ import { colors } from '../../styles/colors';
 import { radii, sizes } from '../../styles/layout';
 import Viewfinder from './Viewfinder';
 
-export default function CameraPreview({ cameraAccess, onCodeScanned }) {
+export default function CameraPreview({ cameraAccess, lookup }) {
   const { t } = useTranslation();
   const { CodeScannerView } = useServices().camera;
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -19,11 +19,11 @@ export default function CameraPreview({ cameraAccess, onCodeScanned }) {
           isActive={cameraAccess.isVisible}
           isTorchOn={isTorchOn}
           style={StyleSheet.absoluteFill}
-          onCodeScanned={onCodeScanned}
+          onCodeScanned={lookup.handleScan}
           onError={cameraAccess.handleError}
         />
       )}
-      <Viewfinder>
+      <Viewfinder hasHint={lookup.code === null}>
         <IconButton
           role="switch"
           aria-checked={isTorchOn}

@@ -43,10 +43,7 @@ export default function ScannerScreen() {
         />
       }
     >
-      <CameraPreview
-        cameraAccess={cameraAccess}
-        onCodeScanned={lookup.handleScan}
-      />
+      <CameraPreview cameraAccess={cameraAccess} lookup={lookup} />
     </Screen>
   );
 }

@@ -10,15 +10,17 @@ const FRAME_HEIGHT = 160;
 const CORNERS_PATH = 'M2 32V2h30M228 2h30v30M258 128v30h-30M32 158H2v-30';
 
 /** Dims the camera image around a frame. `children` are drawn under the frame. */
-export default function Viewfinder({ children }) {
+export default function Viewfinder({ hasHint, children }) {
   const { t } = useTranslation();
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
       <View style={[styles.mask, styles.centered]}>
-        <AppText color="textInverse" align="center" style={styles.hint}>
-          {t('scanner.hint')}
-        </AppText>
+        {hasHint && (
+          <AppText color="textInverse" align="center" style={styles.hint}>
+            {t('scanner.hint')}
+          </AppText>
+        )}
       </View>
       <View aria-hidden style={styles.frameRow}>
         <View style={styles.mask} />
