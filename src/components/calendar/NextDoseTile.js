@@ -80,6 +80,8 @@ export default function NextDoseTile({ style }) {
         <AppText
           variant={isToday ? 'title' : 'subtitle'}
           weight="black"
+          adjustsFontSizeToFit
+          numberOfLines={2}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.headline}
         >

@@ -4,13 +4,19 @@ import {
 } from '@calendula/domain/client/formatDate.js';
 import { listDayDoses } from '@calendula/domain/doses.js';
 import { getLocalDateTime } from '@calendula/domain/localTime.js';
-import { countDaysBetween } from '@calendula/domain/moscowTime.js';
+import {
+  MS_PER_HOUR,
+  addMilliseconds,
+  countDaysBetween,
+} from '@calendula/domain/moscowTime.js';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/view/AppText';
 import ListCard from '../../components/view/ListCard';
 import ListRow from '../../components/view/ListRow';
 import SectionHeader from '../../components/view/SectionHeader';
 import DoseGroup from './DoseGroup';
+
+const ACTION_LEAD_TIME_MS = 2 * MS_PER_HOUR;
 
 /** `Сегодня, 14 января` */
 function formatDayTitle(date, today) {
@@ -27,11 +33,11 @@ export default function DayDoses({ view }) {
   const doses = listDayDoses(calendar, selectedDate);
   const dateTimes = [...new Set(doses.map(dose => dose.scheduledAt))];
   const takenCount = doses.filter(dose => dose.state === 'taken').length;
-  const firstPendingDose = doses.find(dose => dose.state === 'pending');
 
+  // The buttons of a distant dose would invite taking it right after the previous one.
   const isActionable = dateTime =>
-    dateTime <= getLocalDateTime(now) ||
-    (selectedDate === today && dateTime === firstPendingDose?.scheduledAt);
+    dateTime <= getLocalDateTime(addMilliseconds(now, ACTION_LEAD_TIME_MS)) ||
+    (selectedDate === today && dateTime === dateTimes[0]);
 
   const summary = doses.length > 0 && selectedDate <= today && (
     <AppText color="textSecondary">
