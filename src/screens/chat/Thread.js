@@ -1,6 +1,6 @@
+import { isConnectionError } from '@calendula/domain/client/apiErrors.js';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { isConnectionError } from '../../api/apiErrors';
 import ErrorState from '../../components/view/ErrorState';
 import {
   selectHasSynced,

@@ -1,1 +1,0 @@
-export * from '@calendula/domain/client/apiErrors.js';
