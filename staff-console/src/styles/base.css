@@ -75,6 +75,11 @@ button {
   cursor: pointer;
 }
 
+::selection {
+  background: var(--color-accent-light);
+  color: var(--color-text);
+}
+
 ::placeholder {
   color: var(--color-text-secondary);
 }

@@ -71,6 +71,7 @@
   margin: auto;
   padding: var(--space-xl) var(--space-sm);
   text-align: center;
+  text-wrap: balance;
 
   & .row {
     justify-content: center;

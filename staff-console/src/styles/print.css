@@ -7,6 +7,18 @@
     background: none;
   }
 
+  /* A scroll container would print only its visible part. */
+  .workspace,
+  .split-page,
+  .pane,
+  .pane__body {
+    display: block;
+    height: auto;
+    padding: 0;
+    overflow: visible;
+    container-type: normal;
+  }
+
   .navigation,
   .banner,
   .toast,
@@ -18,18 +30,6 @@
   .order-history,
   .pane__header .badges {
     display: none;
-  }
-
-  /* A scroll container would print only its visible part. */
-  .workspace,
-  .split-page,
-  .pane,
-  .pane__body {
-    display: block;
-    height: auto;
-    padding: 0;
-    overflow: visible;
-    container-type: normal;
   }
 
   .pane__header,

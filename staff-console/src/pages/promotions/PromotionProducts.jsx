@@ -1,30 +1,44 @@
 import { mdiPlus } from '@mdi/js';
-import { useField } from 'formik';
-import { useState } from 'react';
+import { useFormikContext } from 'formik';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import ProductSearchDialog from '../../components/dialogs/ProductSearchDialog';
 import ListError from '../../components/form/ListError';
+import useFormErrors from '../../hooks/useFormErrors';
 import { toPromotionProductValues } from './promotionForm';
 import PromotionProductRow from './PromotionProductRow';
 
+function getPriceFieldName(index) {
+  return `products.${index}.promoPriceKopecks`;
+}
+
 export default function PromotionProducts() {
   const { t } = useTranslation();
-  const [{ value: products }, , { setValue }] = useField('products');
+  const { values, handleChange, setFieldValue } = useFormikContext();
+  const { getFieldError } = useFormErrors();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
+  const { products } = values;
   const productIds = products.map(product => product.productId);
   const closeSearch = () => setIsSearchOpen(false);
 
-  function removeProduct(productId) {
-    setValue(products.filter(product => product.productId !== productId));
-  }
+  const removeProduct = useCallback(
+    productId =>
+      setFieldValue('products', rows =>
+        rows.filter(row => row.productId !== productId),
+      ),
+    [setFieldValue],
+  );
 
   function toggleProduct(product) {
     if (productIds.includes(product.id)) {
       removeProduct(product.id);
     } else {
-      setValue([...products, toPromotionProductValues(product)]);
+      setFieldValue('products', [
+        ...products,
+        toPromotionProductValues(product),
+      ]);
     }
   }
 
@@ -45,8 +59,10 @@ export default function PromotionProducts() {
           <PromotionProductRow
             key={product.productId}
             product={product}
-            index={index}
-            onRemove={() => removeProduct(product.productId)}
+            fieldName={getPriceFieldName(index)}
+            error={getFieldError(getPriceFieldName(index))}
+            onChange={handleChange}
+            onRemove={removeProduct}
           />
         ))}
       </ul>
