@@ -6,7 +6,8 @@ const STALE_AFTER_SECONDS = 30;
  * `request` is `{url, schema, method, params, body, headers}`.
  *
  * `extraOptions.storage` says how a read is kept for offline use: `recent` (evicted
- * when least recently used), `pinned` (its latest response is never evicted) or `none`.
+ * when least recently used), `pinned` (its latest response is never evicted), `public`
+ * (pinned, independent of the account and kept after sign-out) or `none`.
  */
 async function sendBaseQuery(request, api, extraOptions = {}) {
   const result = await api.extra.apiClient.sendRequest(request);

@@ -10,7 +10,7 @@ const categoriesApi = baseApi.injectEndpoints({
     getCategories: build.query({
       query: () => ({ url: '/categories', schema: categoryListSchema }),
       transformResponse: getListItems,
-      extraOptions: { storage: 'pinned' },
+      extraOptions: { storage: 'public' },
     }),
   }),
 });

@@ -14,11 +14,11 @@ const pharmaciesApi = baseApi.injectEndpoints({
         schema: createListSchema(pharmacySchema),
       }),
       transformResponse: getListItems,
-      extraOptions: { storage: 'pinned' },
+      extraOptions: { storage: 'public' },
     }),
     getServiceArea: build.query({
       query: () => ({ url: '/delivery/area', schema: serviceAreaSchema }),
-      extraOptions: { storage: 'pinned' },
+      extraOptions: { storage: 'public' },
     }),
   }),
 });

@@ -1,5 +1,4 @@
 import { combineReducers } from '@reduxjs/toolkit';
-import { persistReducer } from 'redux-persist';
 import { baseApi } from '../api/baseApi';
 import cartReducer from './slices/cartSlice';
 import chatReducer from './slices/chatSlice';
@@ -9,18 +8,21 @@ import navigationReducer from './slices/navigationSlice';
 import networkReducer from './slices/networkSlice';
 import {
   pinnedReadsReducer,
+  publicReadsReducer,
   recentReadsReducer,
 } from './slices/readCacheSlice';
 import recentSearchesReducer from './slices/recentSearchesSlice';
 import sessionReducer, { signedOut } from './slices/sessionSlice';
 import settingsReducer from './slices/settingsSlice';
+import { createChunkedStorage } from './storage/createChunkedStorage';
+import { persistSlice } from './storage/persistSlice';
 
 // Each write serializes the whole slice, which is too slow to follow every search request.
 const RECENT_READS_WRITE_INTERVAL_MS = 1000;
 
-// Each of these slices is stored under its own key, so a corrupt value loses only
-// itself. A value of another version is discarded: raise the version when a slice's
-// shape changes, and those of the reads when a response schema does.
+// Each of these slices is stored under its own key, so a corrupt value loses only itself.
+// When a slice's shape changes, raise its version and add `migrations` (see persistSlice).
+// When a response schema changes, raise the version of its reads alone, which discards them.
 const STORED_SLICES = {
   settings: { version: 1 },
   session: { version: 1 },
@@ -28,7 +30,8 @@ const STORED_SLICES = {
   recentSearches: { version: 1 },
   courses: { version: 1 },
   chat: { version: 1, blacklist: ['olderMessages', 'syncError'] },
-  pinnedReads: { version: 1 },
+  publicReads: { version: 1, isChunked: true },
+  pinnedReads: { version: 1, isChunked: true },
   recentReads: { version: 1, throttle: RECENT_READS_WRITE_INTERVAL_MS },
 };
 
@@ -44,6 +47,7 @@ const REDUCERS = {
   network: networkReducer,
   location: locationReducer,
   navigation: navigationReducer,
+  publicReads: publicReadsReducer,
   cart: resetOnSignOut(cartReducer),
   recentSearches: resetOnSignOut(recentSearchesReducer),
   courses: resetOnSignOut(coursesReducer),
@@ -52,24 +56,18 @@ const REDUCERS = {
   recentReads: resetOnSignOut(recentReadsReducer),
 };
 
-async function discardOtherVersion(storedState, version) {
-  return storedState?._persist?.version === version ? storedState : undefined;
-}
-
 export function createRootReducer(storage, onStorageError) {
-  const storedReducers = Object.entries(STORED_SLICES).map(([key, options]) => {
-    const config = {
+  const storedReducers = Object.entries(STORED_SLICES).map(
+    ([key, { isChunked, ...options }]) => [
       key,
-      ...options,
-      storage,
-      migrate: discardOtherVersion,
-      writeFailHandler: onStorageError,
-      // After the default timeout, a slow read would be overwritten with the initial state.
-      timeout: 0,
-    };
-
-    return [key, persistReducer(config, REDUCERS[key])];
-  });
+      persistSlice(REDUCERS[key], {
+        ...options,
+        key,
+        storage: isChunked ? createChunkedStorage(storage) : storage,
+        writeFailHandler: onStorageError,
+      }),
+    ],
+  );
 
   return combineReducers({
     ...REDUCERS,

@@ -18,7 +18,12 @@ import { selectLanguage } from './slices/settingsSlice';
 
 // Redux Toolkit's development checks would walk every cached response on every action.
 const STATE_CHECK_OPTIONS = {
-  ignoredPaths: [baseApi.reducerPath, 'pinnedReads', 'recentReads'],
+  ignoredPaths: [
+    baseApi.reducerPath,
+    'publicReads',
+    'pinnedReads',
+    'recentReads',
+  ],
   warnAfter: 1000,
 };
 

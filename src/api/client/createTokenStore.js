@@ -1,3 +1,5 @@
+import { createTaskQueue } from '../../utils/createTaskQueue';
+
 // iOS keeps keychain items after an uninstall, but not key-value storage. Tokens
 // are trusted only while this key shows that this installation stored them.
 const TOKEN_MARKER_KEY = 'hasStoredTokens';
@@ -9,13 +11,11 @@ export function createTokenStore(
 ) {
   // Undefined until storage has been read; null for a guest.
   let tokens;
-  let operationQueue = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   // Operations run in sequence, so that a slow write cannot undo a later sign-out.
   function enqueueOperation(operation) {
-    operationQueue = operationQueue.then(operation).catch(onStorageError);
-
-    return operationQueue;
+    return enqueueTask(operation).catch(onStorageError);
   }
 
   async function readStoredTokens() {
@@ -59,6 +59,6 @@ export function createTokenStore(
       return enqueueOperation(() => tokenStorage.clearTokens());
     },
 
-    flush: () => operationQueue,
+    flush: () => enqueueTask(() => {}),
   };
 }

@@ -13,11 +13,14 @@ function getNotificationRoute({ data: { orderId } }) {
 
 function subscribeToDevice(
   _,
-  { dispatch, extra: { appState, notifications } },
+  { dispatch, extra: { appState, flushStorage, notifications } },
 ) {
   appState.subscribe(isActive => {
     if (isActive) {
       dispatch(appForegrounded());
+    } else {
+      // redux-persist writes from a timer, and the system stops timers in the background.
+      flushStorage();
     }
   });
 

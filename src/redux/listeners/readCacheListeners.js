@@ -2,6 +2,7 @@ import { isFulfilled, isPending, isRejectedWithValue } from '@reduxjs/toolkit';
 import { baseApi } from '../../api/baseApi';
 import {
   pinnedReadStored,
+  publicReadStored,
   recentReadRemoved,
   recentReadStored,
   recentReadUsed,
@@ -10,6 +11,12 @@ import {
 
 // RTK Query drops the responses that no screen uses, so the copy for offline use
 // is kept beside its cache.
+
+const ACTION_CREATORS_BY_STORAGE = {
+  public: publicReadStored,
+  pinned: pinnedReadStored,
+  recent: recentReadStored,
+};
 
 function matchQuery(matchStatus) {
   return action => action.meta?.arg?.type === 'query' && matchStatus(action);
@@ -39,12 +46,10 @@ function restoreRead({ meta: { arg: query } }, { dispatch, getState }) {
 
 function storeRead({ payload: data, meta }, { dispatch }) {
   const { queryCacheKey: cacheKey, endpointName } = meta.arg;
-  const storage = meta.baseQueryMeta?.storage;
+  const createAction = ACTION_CREATORS_BY_STORAGE[meta.baseQueryMeta?.storage];
 
-  if (storage === 'pinned') {
-    dispatch(pinnedReadStored({ cacheKey, endpointName, data }));
-  } else if (storage === 'recent') {
-    dispatch(recentReadStored({ cacheKey, endpointName, data }));
+  if (createAction) {
+    dispatch(createAction({ cacheKey, endpointName, data }));
   }
 }
 

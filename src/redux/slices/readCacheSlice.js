@@ -1,30 +1,37 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 
 // Android cannot read an AsyncStorage value over 2 MB. The limits count JSON
 // characters: a Cyrillic letter or an escaped quote is stored as two bytes.
 const MAX_RECENT_ENTRIES_LENGTH = 400_000;
 const MAX_RECENT_ENTRY_LENGTH = MAX_RECENT_ENTRIES_LENGTH / 2;
-// Enough for a list of 1,000 pharmacies.
-const MAX_PINNED_ENTRY_LENGTH = 700_000;
 
-// An entry is {cacheKey, endpointName, data}. Pinned and recent entries are two
-// slices, so that browsing neither evicts nor rewrites the pinned ones.
+// An entry is {cacheKey, endpointName, data}. Public, pinned and recent entries are separate
+// slices, so that a change to one kind neither evicts nor rewrites the others.
 
-/** Holds the latest response of each pinned endpoint. */
+// Structural sharing keeps the state identical for an unchanged response, which skips the write.
+function replaceEndpointEntry({ entries }, { payload: entry }) {
+  const index = entries.findIndex(
+    ({ endpointName }) => endpointName === entry.endpointName,
+  );
+
+  if (index === -1) {
+    entries.push(entry);
+  } else {
+    entries[index] = copyWithStructuralSharing(original(entries)[index], entry);
+  }
+}
+
+const publicReadsSlice = createSlice({
+  name: 'publicReads',
+  initialState: { entries: [] },
+  reducers: { publicReadStored: replaceEndpointEntry },
+});
+
 const pinnedReadsSlice = createSlice({
   name: 'pinnedReads',
   initialState: { entries: [] },
-  reducers: {
-    pinnedReadStored(state, { payload: entry }) {
-      state.entries = state.entries.filter(
-        ({ endpointName }) => endpointName !== entry.endpointName,
-      );
-
-      if (JSON.stringify(entry).length <= MAX_PINNED_ENTRY_LENGTH) {
-        state.entries.push(entry);
-      }
-    },
-  },
+  reducers: { pinnedReadStored: replaceEndpointEntry },
 });
 
 function omitEntry(entries, cacheKey) {
@@ -68,13 +75,19 @@ const recentReadsSlice = createSlice({
   },
 });
 
+export const { publicReadStored } = publicReadsSlice.actions;
 export const { pinnedReadStored } = pinnedReadsSlice.actions;
 export const { recentReadStored, recentReadUsed, recentReadRemoved } =
   recentReadsSlice.actions;
 
+export const publicReadsReducer = publicReadsSlice.reducer;
 export const pinnedReadsReducer = pinnedReadsSlice.reducer;
 export const recentReadsReducer = recentReadsSlice.reducer;
 
 export function selectStoredReads(state) {
-  return [...state.pinnedReads.entries, ...state.recentReads.entries];
+  return [
+    ...state.publicReads.entries,
+    ...state.pinnedReads.entries,
+    ...state.recentReads.entries,
+  ];
 }

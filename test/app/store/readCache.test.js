@@ -4,6 +4,7 @@ import { cartApi } from '../../../src/api/cartApi';
 import '../../../src/api/loyaltyApi';
 import { ordersApi } from '../../../src/api/ordersApi';
 import '../../../src/api/pharmaciesApi';
+import { signOut } from '../../../src/redux/thunks/sessionThunks';
 import {
   createErrorResponse,
   hangRequest,
@@ -15,6 +16,7 @@ import { loadQuery } from '../support/storeActions';
 
 const server = setUpTestServer();
 const { getActiveOrders, getOrder, getOrders } = ordersApi.endpoints;
+const { getPharmacies } = baseApi.endpoints;
 
 const { getText } = baseApi.injectEndpoints({
   endpoints: build => ({
@@ -38,6 +40,12 @@ function restartOffline(app) {
   app.goOffline();
 
   return app.restart();
+}
+
+function getMaxStoredByteCount(app) {
+  const values = Object.values(app.services.keyValueStorage.getEntries());
+
+  return Math.max(...values.map(value => Buffer.byteLength(value)));
 }
 
 async function listStoredTextIds(app, ids) {
@@ -129,10 +137,7 @@ test('keeps every stored value under 1 MB', async () => {
   await loadTexts(app, [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12], LARGE_TEXT);
   await app.store.flush();
 
-  const sizes = Object.values(app.services.keyValueStorage.getEntries()).map(
-    value => Buffer.byteLength(value),
-  );
-  expect(Math.max(...sizes)).toBeLessThan(1_000_000);
+  expect(getMaxStoredByteCount(app)).toBeLessThan(1_000_000);
 });
 
 test.each(['getLoyaltyCard', 'getPharmacies'])(
@@ -149,6 +154,61 @@ test.each(['getLoyaltyCard', 'getPharmacies'])(
     expect(data).toEqual(expected);
   },
 );
+
+test('stores 5,000 pharmacies in values under 1 MB', async () => {
+  await server.createPickupFixture();
+  const app = await startStore({ server });
+  const [pharmacy] = await loadQuery(app, getPharmacies).unwrap();
+  const items = Array.from({ length: 5000 }, (_, index) => ({
+    ...pharmacy,
+    id: String(index + 1),
+  }));
+  app.interceptRequests(
+    matchRequests('GET /pharmacies', () => Response.json({ items })),
+  );
+  await loadQuery(app, getPharmacies);
+
+  const { data } = await loadQuery(await restartOffline(app), getPharmacies);
+
+  expect(data).toHaveLength(5000);
+  expect(getMaxStoredByteCount(app)).toBeLessThan(1_000_000);
+});
+
+test('does not write an unchanged list of pharmacies again', async () => {
+  await server.createPickupFixture();
+  const app = await startStore({ server });
+  await loadQuery(app, getPharmacies);
+  await app.store.flush();
+  const setItem = jest.spyOn(app.services.keyValueStorage, 'setItem');
+
+  await loadQuery(app, getPharmacies);
+  await app.store.flush();
+
+  expect(setItem).not.toHaveBeenCalled();
+});
+
+test('keeps the pharmacies after a sign-out with no network', async () => {
+  const { customer, pharmacy } = await server.createPickupFixture();
+  const app = await startStore({ server, customer });
+  await loadQuery(app, getPharmacies);
+  app.goOffline();
+
+  await app.dispatch(signOut());
+
+  const { data } = await loadQuery(app, getPharmacies);
+  expect(data.map(({ id }) => id)).toContain(pharmacy.id);
+});
+
+test('writes a throttled response when the app goes to the background', async () => {
+  const app = await startStore({ server });
+  await loadTexts(app, [1], 'Нурофен');
+
+  app.services.appState.setActive(false);
+
+  expect(
+    await app.services.keyValueStorage.getItem('persist:recentReads'),
+  ).toMatch('Нурофен');
+});
 
 test('an active order that was never opened keeps its pickup code when the cache overflows', async () => {
   const fixture = await server.createPickupFixture();

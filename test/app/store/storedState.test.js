@@ -16,6 +16,8 @@ import { fillCart, loadQuery } from '../support/storeActions';
 
 const server = setUpTestServer();
 
+afterEach(() => jest.restoreAllMocks());
+
 async function startWithCart() {
   const { customer, product } = await server.createPickupFixture();
   const app = await startStore({ server, customer });
@@ -57,7 +59,7 @@ test.each(['{"entries":"[{\\"cacheK', 'null', '[1,2]', '"text"'])(
   },
 );
 
-test('discards a slice that another version stored', async () => {
+test('discards a slice whose stored version has no migration', async () => {
   const value = JSON.stringify({
     lines: '[{"sku":"1"}]',
     _persist: '{"version":0}',
@@ -107,6 +109,8 @@ test('clears an account that a backup restored without its tokens', async () => 
 
 test('keeps the tokens when key-value storage cannot be read', async () => {
   const app = await startWithCart();
+  // redux-persist logs the failure.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
   jest
     .spyOn(app.services.keyValueStorage, 'getItem')
     .mockRejectedValue(new Error('I/O error'));
