@@ -14,7 +14,6 @@ export function createFakeClock() {
   return {
     getNow: () => new Date(Date.now() + offsetMs),
 
-    setOffset,
     setNow: now => setOffset(new Date(now).getTime() - Date.now()),
     advanceTime: durationMs => setOffset(offsetMs + durationMs),
     subscribeToOffset: emitter.subscribe,

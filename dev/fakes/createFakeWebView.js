@@ -2,7 +2,7 @@ import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { createEmitter } from '../../src/services/createEmitter';
 
-/** Runs no page: a test plays the page's side of the bridge through the static methods. */
+/** Runs no page: a test simulates the page's side of the bridge through the static methods. */
 export function createFakeWebView() {
   const emitter = createEmitter();
   const postedMessages = [];

@@ -8,8 +8,6 @@ import { useEffect, useEffectEvent } from 'react';
 export default function DatePicker({
   mode,
   value,
-  minimumDate,
-  maximumDate,
   confirmLabel,
   cancelLabel,
   onConfirm,
@@ -21,8 +19,6 @@ export default function DatePicker({
     DateTimePickerAndroid.open({
       mode,
       value,
-      minimumDate,
-      maximumDate,
       is24Hour: true,
       positiveButton: { label: confirmLabel },
       negativeButton: { label: cancelLabel },

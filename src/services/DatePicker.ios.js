@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import Button from '../components/view/Button';
 import { colors } from '../styles/colors';
@@ -9,8 +9,6 @@ import { radii, spacing } from '../styles/layout';
 export default function DatePicker({
   mode,
   value,
-  minimumDate,
-  maximumDate,
   locale,
   confirmLabel,
   cancelLabel,
@@ -18,13 +16,38 @@ export default function DatePicker({
   onCancel,
 }) {
   const [selectedDate, setSelectedDate] = useState(value);
+  const [isVisible, setIsVisible] = useState(true);
+  const isConfirmedRef = useRef(false);
+
+  function closeDialog() {
+    setIsVisible(false);
+  }
+
+  function handleConfirm() {
+    isConfirmedRef.current = true;
+    closeDialog();
+  }
+
+  // Both callbacks unmount the Modal, which iOS must have finished dismissing by then.
+  function handleDismiss() {
+    if (isConfirmedRef.current) {
+      onConfirm(selectedDate);
+    } else {
+      onCancel();
+    }
+  }
 
   return (
-    <Modal transparent animationType="fade">
-      <View style={styles.backdrop} onAccessibilityEscape={() => onCancel()}>
+    <Modal
+      transparent
+      animationType="fade"
+      visible={isVisible}
+      onDismiss={handleDismiss}
+    >
+      <View style={styles.backdrop} onAccessibilityEscape={closeDialog}>
         <Pressable
           accessible={false}
-          onPress={() => onCancel()}
+          onPress={closeDialog}
           style={StyleSheet.absoluteFill}
         />
         <View style={styles.dialog}>
@@ -32,8 +55,6 @@ export default function DatePicker({
             display="spinner"
             mode={mode}
             value={selectedDate}
-            minimumDate={minimumDate}
-            maximumDate={maximumDate}
             locale={locale}
             onValueChange={(event, date) => setSelectedDate(date)}
           />
@@ -41,12 +62,12 @@ export default function DatePicker({
             <Button
               variant="secondary"
               label={cancelLabel}
-              onPress={() => onCancel()}
+              onPress={closeDialog}
               style={styles.action}
             />
             <Button
               label={confirmLabel}
-              onPress={() => onConfirm(selectedDate)}
+              onPress={handleConfirm}
               style={styles.action}
             />
           </View>

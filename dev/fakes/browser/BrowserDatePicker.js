@@ -12,14 +12,12 @@ const INPUT_STYLE = {
 };
 
 function formatInputValue(date, mode) {
-  return date && moment(date).format(INPUT_FORMATS[mode]);
+  return moment(date).format(INPUT_FORMATS[mode]);
 }
 
 export default function BrowserDatePicker({
   mode,
   value,
-  minimumDate,
-  maximumDate,
   confirmLabel,
   cancelLabel,
   onConfirm,
@@ -51,8 +49,6 @@ export default function BrowserDatePicker({
             aria-label={mode}
             type={mode}
             defaultValue={formatInputValue(value, mode)}
-            min={formatInputValue(minimumDate, mode)}
-            max={formatInputValue(maximumDate, mode)}
             style={INPUT_STYLE}
           />
           <View style={styles.actions}>

@@ -20,6 +20,23 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
   };
 });
 
+// The preset's mock does not call onDismiss, which iOS does after it has removed a modal.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const PresetModal = jest.requireActual(
+    '@react-native/jest-preset/jest/mocks/Modal',
+  ).default;
+
+  class Modal extends PresetModal {
+    componentDidUpdate(previousProps) {
+      if (previousProps.visible && !this.props.visible) {
+        this.props.onDismiss?.();
+      }
+    }
+  }
+
+  return { default: Modal };
+});
+
 // React Native implements FileReader natively, and Node has none.
 global.FileReader = class {
   async readAsDataURL(blob) {
