@@ -53,7 +53,7 @@ export function startNetworkListeners(startListening) {
   startListening({
     actionCreator: appStarted,
     effect: (_, { getState, extra }) => {
-      // netinfo is only a hint: a probe settles any disagreement with it.
+      // When netinfo differs from `isOffline`, a health request determines the state.
       extra.network.subscribe(isConnected => {
         if (isConnected === selectIsOffline(getState())) {
           extra.apiClient.checkHealth();

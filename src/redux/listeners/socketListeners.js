@@ -11,7 +11,7 @@ import { selectIsSignedIn, signedIn, signedOut } from '../slices/sessionSlice';
 const STABLE_CONNECTION_MS = 60_000;
 
 // Socket.IO reconnects by itself after a network failure, but not after the server
-// has refused or closed the connection.
+// has rejected or closed the connection.
 const socketRejected = createAction('socket/rejected');
 
 function subscribeToSocket(_, { dispatch, extra: { socket } }) {
@@ -60,7 +60,7 @@ async function maintainConnection({
     }
     await delay(calculateBackoffDelay(retryCount));
 
-    // After the delay, so that an account deletion is answered before it looks like an expired session.
+    // After the delay, so that the response to an account deletion arrives before the refresh gets a 401.
     if (payload.isTokenRejected) {
       await pause(apiClient.refreshTokens(token));
     }

@@ -1,8 +1,10 @@
-import { startChatListeners } from './chatListeners';
+import { startChatOutboxListeners } from './chatOutboxListeners';
+import { startChatSyncListeners } from './chatSyncListeners';
 import { startCourseListeners } from './courseListeners';
 import { startDeviceListeners } from './deviceListeners';
 import { startNetworkListeners } from './networkListeners';
 import { startOrderListeners } from './orderListeners';
+import { startPushListeners } from './pushListeners';
 import { startReadCacheListeners } from './readCacheListeners';
 import { startReminderListeners } from './reminderListeners';
 import { startSessionListeners } from './sessionListeners';
@@ -16,8 +18,10 @@ export function startListeners(startListening) {
   startNetworkListeners(startListening);
   startReadCacheListeners(startListening);
   startOrderListeners(startListening);
+  startPushListeners(startListening);
   startCourseListeners(startListening);
   startReminderListeners(startListening);
-  startChatListeners(startListening);
+  startChatSyncListeners(startListening);
+  startChatOutboxListeners(startListening);
   startSocketListeners(startListening);
 }

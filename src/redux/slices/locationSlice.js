@@ -1,6 +1,6 @@
 import { createAsyncThunk, createSlice, isFulfilled } from '@reduxjs/toolkit';
 
-const updatePosition = createAsyncThunk(
+export const updatePosition = createAsyncThunk(
   'location/updatePosition',
   (_, { extra }) => extra.location.getCurrentPosition(),
 );
@@ -31,45 +31,25 @@ export const refreshLocation = createPermissionThunk(
 
 const locationSlice = createSlice({
   name: 'location',
-  initialState: {
-    permissionStatus: 'undetermined',
-    position: null,
-    isLocating: false,
-  },
+  initialState: { position: null },
   reducers: {},
   extraReducers: builder => {
     builder
-      .addCase(updatePosition.pending, state => {
-        state.isLocating = true;
-      })
       .addCase(updatePosition.fulfilled, (state, { payload: { lat, lng } }) => {
-        state.isLocating = false;
         state.position = { lat, lng };
-      })
-      .addCase(updatePosition.rejected, state => {
-        state.isLocating = false;
       })
       .addMatcher(
         isFulfilled(requestLocation, refreshLocation),
         (state, { payload: status }) => {
-          state.permissionStatus = status;
           if (status !== 'granted') {
             state.position = null;
           }
         },
       );
   },
-  selectors: {
-    selectPosition: state => state.position,
-    selectIsLocating: state => state.isLocating,
-    selectLocationPermissionStatus: state => state.permissionStatus,
-  },
+  selectors: { selectPosition: state => state.position },
 });
 
-export const {
-  selectPosition,
-  selectIsLocating,
-  selectLocationPermissionStatus,
-} = locationSlice.selectors;
+export const { selectPosition } = locationSlice.selectors;
 
 export default locationSlice.reducer;

@@ -1,7 +1,8 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { scanCode } from '../support/scanCode';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -12,7 +13,7 @@ async function openScanner() {
     beforeRender: ({ services }) =>
       services.camera.setPermissionStatus('granted'),
   });
-  await userEvent.press(await screen.findByRole('button', { name: /^Scan/ }));
+  await pressButton(/^Scan/);
 
   return app;
 }
@@ -41,7 +42,7 @@ test('Unknown barcode', async () => {
   await scanCode(app, '4006381333931');
 
   expect(await screen.findByText('Product not found')).toBeOnTheScreen();
-  await userEvent.press(screen.getByRole('button', { name: 'Search' }));
+  await pressButton('Search');
   expect(app.getRoute().name).toBe('Search');
 });
 

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';
+import { pressControl } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -14,7 +15,7 @@ test('Expiring bonuses', async () => {
   });
   await renderApp({ server, customer, language: 'en' });
 
-  await userEvent.press(await screen.findByRole('tab', { name: 'Bonuses' }));
+  await pressControl('tab', 'Bonuses');
 
   expect(await screen.findByText('1 240 bonuses')).toBeOnTheScreen();
   expect(screen.getByText('200 expire on 24 January')).toBeOnTheScreen();

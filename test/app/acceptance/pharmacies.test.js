@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { connectMapPage } from '../support/mapBridge';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';
+import { pressControl } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -18,7 +19,7 @@ test('Map auto-zoom', async () => {
   });
   const app = await renderApp({ server, customer });
 
-  await userEvent.press(await screen.findByRole('tab', { name: 'Аптеки' }));
+  await pressControl('tab', 'Аптеки');
   const mapPage = await connectMapPage(app);
 
   expect(mapPage.getLastCommand('setView')).toEqual({

@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { selectCart } from '../../../src/redux/slices/cartSlice';
 import { connectMapPage } from '../support/mapBridge';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';
+import { fillField, pressButton } from '../support/userActions';
 
 const POINT_IN_AREA = { lat: 55.76, lng: 37.61 };
 
@@ -25,14 +26,6 @@ async function openAddressList(address) {
   const customer = await server.createTestCustomer();
   await server.createTestAddress({ customer, ...address });
   await renderApp({ server, customer, route: { name: 'Addresses' } });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function fillField(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 test('saves the pinned address and selects it for the cart', async () => {

@@ -7,6 +7,7 @@ import {
 import { requestLocation } from '../../../src/redux/slices/locationSlice';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';
+import { pressButton, pressControl } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -113,9 +114,7 @@ test('"open now" drops closed pharmacies and those with unknown hours', async ()
   await server.createTestPharmacy({ address: 'ул. Арбат, 3', hours: null });
   await openList();
 
-  await userEvent.press(
-    screen.getByRole('checkbox', { name: 'Открыто сейчас' }),
-  );
+  await pressControl('checkbox', 'Открыто сейчас');
 
   expect(listAddresses()).toEqual(['ул. Арбат, 1']);
 });
@@ -123,11 +122,9 @@ test('"open now" drops closed pharmacies and those with unknown hours', async ()
 test('offers to reset filters that match nothing', async () => {
   await server.createTestPharmacy({ address: 'ул. Арбат, 1', hours: null });
   await openList();
-  await userEvent.press(screen.getByRole('checkbox', { name: '24 часа' }));
+  await pressControl('checkbox', '24 часа');
 
-  await userEvent.press(
-    screen.getByRole('button', { name: 'Сбросить фильтры' }),
-  );
+  await pressButton('Сбросить фильтры');
 
   expect(await screen.findByText('ул. Арбат, 1')).toBeOnTheScreen();
 });
@@ -144,7 +141,7 @@ test("shows a product's quantity and price at each pharmacy", async () => {
 test('"in stock" drops pharmacies without the product', async () => {
   await openList(await createStockFixture());
 
-  await userEvent.press(screen.getByRole('checkbox', { name: 'В наличии' }));
+  await pressControl('checkbox', 'В наличии');
 
   expect(listAddresses().sort()).toEqual(['ул. Арбат, 2', 'ул. Арбат, 50']);
 });
@@ -152,9 +149,9 @@ test('"in stock" drops pharmacies without the product', async () => {
 test('finds the pharmacies that have at least 40 packs', async () => {
   await openList(await createStockFixture());
 
-  await userEvent.press(screen.getByRole('button', { name: 'Количество' }));
+  await pressButton('Количество');
   await userEvent.paste(await screen.findByDisplayValue('1'), '40');
-  await userEvent.press(screen.getByRole('button', { name: 'Готово' }));
+  await pressButton('Готово');
 
   await waitFor(() => expect(listAddresses()).toEqual(['ул. Арбат, 50']));
 });

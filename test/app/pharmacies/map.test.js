@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { requestLocation } from '../../../src/redux/slices/locationSlice';
 import { connectMapPage } from '../support/mapBridge';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';
+import { pressButton, pressControl } from '../support/userActions';
 
 const CITY_VIEW = { center: { lat: 55.751, lng: 37.618 }, zoom: 10 };
 
@@ -134,7 +135,7 @@ test('applies a filter to the markers', async () => {
   });
   const { mapPage } = await openMap();
 
-  await userEvent.press(screen.getByRole('checkbox', { name: '24 часа' }));
+  await pressControl('checkbox', '24 часа');
 
   expect(mapPage.getLastCommand('setMarkers').markers).toMatchObject([
     { label: 'Ночная, Арбат, 1' },
@@ -146,9 +147,7 @@ test("moves to the device's location on request", async () => {
   const { app, mapPage } = await openMap();
   app.services.location.setPosition({ lat: 55.7, lng: 37.7 });
 
-  await userEvent.press(
-    screen.getByRole('button', { name: 'Показать, где я' }),
-  );
+  await pressButton('Показать, где я');
 
   await waitFor(() =>
     expect(mapPage.getLastCommand('setView')).toMatchObject({
@@ -163,12 +162,8 @@ test('offers the settings when location access is denied', async () => {
   const { app } = await openMap();
   app.services.location.setPromptResult('denied');
 
-  await userEvent.press(
-    screen.getByRole('button', { name: 'Показать, где я' }),
-  );
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Настройки' }),
-  );
+  await pressButton('Показать, где я');
+  await pressButton('Настройки');
 
   expect(app.services.systemSettings.getSettingsOpenCount()).toBe(1);
 });

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   selectCartPharmacyId,
   selectCartQty,
@@ -6,6 +6,7 @@ import {
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { fillCart } from '../support/storeActions';
+import { pressButton, pressControl } from '../support/userActions';
 
 const DAILY_HOURS = { open: '08:00', close: '22:00' };
 
@@ -20,9 +21,7 @@ function openPharmacy(pharmacy, { params, ...options } = {}) {
 }
 
 async function pressOrderHere() {
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Заказать здесь' }),
-  );
+  await pressButton('Заказать здесь');
 }
 
 test.each([
@@ -92,9 +91,7 @@ test('dials a visible phone', async () => {
     }),
   );
 
-  await userEvent.press(
-    await screen.findByRole('button', { name: 'Позвонить в аптеку' }),
-  );
+  await pressButton('Позвонить в аптеку');
 
   expect(app.services.systemSettings.getOpenedUrls()).toEqual([
     'tel:+74951234567',
@@ -116,9 +113,7 @@ test('saves the favorite to the account', async () => {
   const customer = await server.createTestCustomer();
   await openPharmacy(pharmacy, { customer });
 
-  await userEvent.press(
-    await screen.findByRole('switch', { name: 'Любимая аптека' }),
-  );
+  await pressControl('switch', 'Любимая аптека');
 
   expect(await screen.findByText('Ваша аптека')).toBeOnTheScreen();
   expect((await customer.api.get('/me')).body.favoritePharmacyId).toBe(

@@ -3,6 +3,7 @@ import { requestLocation } from '../../../src/redux/slices/locationSlice';
 import { changeFavoritePharmacy } from '../../../src/redux/thunks/sessionThunks';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';
+import { pressButton } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -39,7 +40,7 @@ function listAddresses() {
 async function enterMinQty(qty) {
   await userEvent.press(await screen.findByText('Нужно несколько'));
   fireEvent.changeText(await screen.findByLabelText('Количество'), qty);
-  await userEvent.press(screen.getByRole('button', { name: 'Готово' }));
+  await pressButton('Готово');
 }
 
 test('lists three pharmacies with stock: the favorite, then the nearest open ones', async () => {
@@ -101,7 +102,7 @@ test('«Все аптеки» keeps the entered quantity', async () => {
   await enterMinQty('40');
   await screen.findByText('От 40 шт.');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Все аптеки' }));
+  await pressButton('Все аптеки');
 
   expect(app.getRoute().name).toBe('PharmacyMap');
   expect(await screen.findByText('От 40 шт.')).toBeOnTheScreen();

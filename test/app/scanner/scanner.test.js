@@ -1,9 +1,9 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createErrorResponse, matchRequests } from '../support/requestHandlers';
 import { scanCode } from '../support/scanCode';
 import { renderApp } from '../support/renderApp';
 import { setUpTestServer } from '../support/setUpTestServer';
-import { pressButton } from '../support/userActions';
+import { fillField, pressButton, pressControl } from '../support/userActions';
 
 const server = setUpTestServer();
 
@@ -39,7 +39,7 @@ function listLookups(app) {
 }
 
 async function enterCode(code) {
-  await userEvent.paste(await screen.findByLabelText('Штрихкод'), code);
+  await fillField('Штрихкод', code);
   await pressButton('Найти товар');
 }
 
@@ -154,7 +154,7 @@ test('Retry repeats a lookup that the server failed', async () => {
 test('switches the torch on', async () => {
   await openScanner();
 
-  await userEvent.press(await screen.findByRole('switch', { name: 'Фонарик' }));
+  await pressControl('switch', 'Фонарик');
 
   expect(await screen.findByTestId('code-scanner')).toHaveProp(
     'isTorchOn',

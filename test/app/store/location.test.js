@@ -1,8 +1,7 @@
 import {
   requestLocation,
-  selectIsLocating,
-  selectLocationPermissionStatus,
   selectPosition,
+  updatePosition,
 } from '../../../src/redux/slices/locationSlice';
 import { createTestStore } from '../support/createTestStore';
 import { hangRequest } from '../support/requestHandlers';
@@ -37,19 +36,19 @@ test('has no position when the permission is declined', async () => {
   const app = await startAtPosition({ lat: 55.7, lng: 37.6 });
   app.services.location.setPromptResult('denied');
 
-  await app.dispatch(requestLocation());
+  const { payload: status } = await app.dispatch(requestLocation());
 
-  expect(app.select(selectLocationPermissionStatus)).toBe('denied');
+  expect(status).toBe('denied');
   expect(app.select(selectPosition)).toBeNull();
 });
 
-test('stops locating when the device has no fix', async () => {
-  const app = await startAtPosition(null);
+test('keeps the last position when the device has no fix', async () => {
+  const app = await startWithPermission();
+  app.services.location.setPosition(null);
 
-  await app.dispatch(requestLocation());
+  await app.dispatch(updatePosition());
 
-  await app.waitForState(selectIsLocating, false);
-  expect(app.select(selectPosition)).toBeNull();
+  expect(app.select(selectPosition)).toEqual({ lat: 55.7, lng: 37.6 });
 });
 
 test('reads the position at start once the permission is granted', async () => {

@@ -1,5 +1,6 @@
 import { sendHttpRequest } from '@calendula/domain/client/sendHttpRequest.js';
 import { z } from 'zod';
+import '../../../src/i18n';
 import { createErrorResponse, hangRequest } from '../support/requestHandlers';
 
 function sendRequest(fetch, request) {

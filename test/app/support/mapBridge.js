@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-/** Plays the map page's side of the bridge: reports `ready` once the WebView is mounted. */
+/** Simulates the map page's side of the bridge: reports `ready` once the WebView is mounted. */
 export async function connectMapPage({ services: { WebView } }) {
   function emitEvent(event) {
     return act(async () => WebView.emitMessage(JSON.stringify(event)));
