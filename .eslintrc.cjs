@@ -84,6 +84,7 @@ module.exports = {
   extends: ['eslint:recommended'],
   plugins: ['import'],
   env: { es2022: true },
+  globals: { Intl: 'readonly' },
   parserOptions: { ecmaVersion: 'latest', sourceType: 'module' },
   ignorePatterns: ['android/', 'ios/', 'dist/', 'build/', '!.eslintrc.cjs'],
   settings: {

@@ -1,15 +1,51 @@
-import { DATE_FORMAT, MS_PER_MINUTE } from './moscowTime.js';
+import { DATE_FORMAT, MS_PER_MINUTE, addMilliseconds } from './moscowTime.js';
 
 // A local date-time is `YYYY-MM-DDTHH:mm` with no offset, so it names the same wall-clock
 // time in every time zone. Such strings sort chronologically.
 const LOCAL_DATE_TIME_LENGTH = 16;
 
+const CLOCK_FORMAT = { day: 'numeric', hour: 'numeric', minute: 'numeric' };
+// Every quarter of an hour from UTC-12 to UTC+14.
+const UTC_OFFSETS_MINUTES = Array.from(
+  { length: 105 },
+  (_, index) => -12 * 60 + index * 15,
+);
+
+// The device's UTC offset minus the one that Date uses.
+let offsetCorrectionMinutes = 0;
+
+/**
+ * Makes this module follow a change of the device's time zone. In Hermes, Date keeps the zone
+ * in which the process started, and only a new Intl formatter has the present one:
+ * https://github.com/facebook/hermes/issues/1751
+ */
+export function refreshTimeZone(now) {
+  const clockText = new Intl.DateTimeFormat('en-US', CLOCK_FORMAT).format(now);
+  const utcFormatter = new Intl.DateTimeFormat('en-US', {
+    ...CLOCK_FORMAT,
+    timeZone: 'UTC',
+  });
+  const dateOffsetMinutes = -now.getTimezoneOffset();
+
+  // The texts are compared, not parsed, because their layout differs between platforms.
+  const deviceOffsetMinutes = [dateOffsetMinutes, ...UTC_OFFSETS_MINUTES].find(
+    offsetMinutes =>
+      utcFormatter.format(addMinutes(now, offsetMinutes)) === clockText,
+  );
+  offsetCorrectionMinutes =
+    (deviceOffsetMinutes ?? dateOffsetMinutes) - dateOffsetMinutes;
+}
+
+function addMinutes(instant, minutes) {
+  return addMilliseconds(instant, minutes * MS_PER_MINUTE);
+}
+
 /** Formats `instant` at `utcOffsetMinutes`, by default in the time zone of the device. */
 export function getLocalDateTime(
   instant,
-  utcOffsetMinutes = -instant.getTimezoneOffset(),
+  utcOffsetMinutes = offsetCorrectionMinutes - instant.getTimezoneOffset(),
 ) {
-  return new Date(instant.getTime() + utcOffsetMinutes * MS_PER_MINUTE)
+  return addMinutes(instant, utcOffsetMinutes)
     .toISOString()
     .slice(0, LOCAL_DATE_TIME_LENGTH);
 }
@@ -36,5 +72,8 @@ export function parseLocalDateTime(localDateTime) {
     .split(/\D/)
     .map(Number);
 
-  return new Date(year, month - 1, day, hour, minute);
+  return addMinutes(
+    new Date(year, month - 1, day, hour, minute),
+    -offsetCorrectionMinutes,
+  );
 }

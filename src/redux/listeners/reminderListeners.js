@@ -1,4 +1,5 @@
 import { findDose } from '@calendula/domain/doses.js';
+import { refreshTimeZone } from '@calendula/domain/localTime.js';
 import {
   calculateSnoozeTimestamp,
   planReminders,
@@ -97,6 +98,8 @@ export function startReminderListeners(startListening) {
 
   // Runs are queued, and each reads the state when it starts. A failed run rejects for its own caller only.
   function rescheduleReminders({ getState, extra }, { isForced = false } = {}) {
+    refreshTimeZone(extra.clock.getNow());
+
     const applyPlan = () =>
       applyReminderPlan(extra, {
         calendar: selectReminderCalendar(getState()),

@@ -162,7 +162,7 @@ test('lists the progress of current, upcoming and finished courses', async () =>
 
   expect(labels.map(label => label.props.children)).toEqual([
     'День 10 из 30',
-    'С 1 марта',
+    'С 1\u00a0марта',
     'Завершён',
   ]);
 });
