@@ -1,4 +1,5 @@
 const TOKENS_KEY = 'keychain';
+const REVOCATIONS_KEY = 'keychain:revocations';
 
 export function createFakeKeyValueStorage() {
   const values = new Map();
@@ -25,5 +26,10 @@ export function createFakeTokenStorage(storage = createFakeKeyValueStorage()) {
         JSON.stringify({ accessToken, refreshToken }),
       ),
     clearTokens: () => storage.removeItem(TOKENS_KEY),
+
+    readPendingRevocations: async () =>
+      JSON.parse(await storage.getItem(REVOCATIONS_KEY)) ?? [],
+    writePendingRevocations: entries =>
+      storage.setItem(REVOCATIONS_KEY, JSON.stringify(entries)),
   };
 }

@@ -112,18 +112,28 @@ export function createApiClient({
       : sendInSession(requestSession, request, await getAccessToken());
   }
 
+  /** Resolves with true if the server no longer has the session of `tokens`. */
+  async function revokeTokens(tokens) {
+    const result = await sendWithToken(SIGN_OUT_REQUEST, tokens.accessToken);
+    if (!isUnauthorized(result)) {
+      return !result.error;
+    }
+
+    const refreshResult = await sendWithToken(createRefreshRequest(tokens));
+    if (refreshResult.error) {
+      return isUnauthorized(refreshResult);
+    }
+
+    const { accessToken } = refreshResult.data;
+    return !(await sendWithToken(SIGN_OUT_REQUEST, accessToken)).error;
+  }
+
   /** Uses a copy of the tokens, so that the device can sign out without waiting for the server. */
   async function revokeSession() {
     const tokens = await tokenStore.getTokens();
 
-    if (
-      tokens &&
-      isUnauthorized(await sendWithToken(SIGN_OUT_REQUEST, tokens.accessToken))
-    ) {
-      const { data } = await sendWithToken(createRefreshRequest(tokens));
-      if (data) {
-        await sendWithToken(SIGN_OUT_REQUEST, data.accessToken);
-      }
+    if (tokens) {
+      await revokeTokens(tokens);
     }
   }
 
@@ -131,7 +141,9 @@ export function createApiClient({
     sendRequest,
     getAccessToken,
     refreshTokens,
+    revokeTokens,
     revokeSession,
+    sendPublicRequest: request => sendWithToken(request),
     checkHealth: () => sendWithToken(HEALTH_REQUEST),
 
     startSession(tokens) {

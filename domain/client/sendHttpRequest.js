@@ -40,7 +40,7 @@ function parseResponse({ ok, status }, text, schema) {
     ok ? schema : errorResponseSchema,
   );
   if (parseError) {
-    // `status` stays null: a 401 or 404 page from a proxy or a captive portal is not the API's verdict.
+    // `status` stays null: a 401 or 404 page from a proxy or a captive portal is not a response of the API.
     return {
       error: createClientError('INVALID_RESPONSE', {
         details: { status, parseError },

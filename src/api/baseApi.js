@@ -10,7 +10,13 @@ const STALE_AFTER_SECONDS = 30;
  * (pinned, independent of the account and kept after sign-out) or `none`.
  */
 async function sendBaseQuery(request, api, extraOptions = {}) {
-  const result = await api.extra.apiClient.sendRequest(request);
+  const { storage = 'recent' } = extraOptions;
+  const { sendPublicRequest, sendRequest } = api.extra.apiClient;
+
+  // iOS writes a cacheable response to disk with its request headers, so a public read has no token.
+  const result = await (storage === 'public'
+    ? sendPublicRequest(request)
+    : sendRequest(request));
 
   if (
     result.error?.code === 'SESSION_CHANGED' &&
@@ -19,7 +25,7 @@ async function sendBaseQuery(request, api, extraOptions = {}) {
   ) {
     return sendBaseQuery(request, api, extraOptions);
   }
-  return { ...result, meta: { storage: extraOptions.storage ?? 'recent' } };
+  return { ...result, meta: { storage } };
 }
 
 export const baseApi = createApi({

@@ -3,6 +3,7 @@ import { createApiClient } from '@calendula/domain/client/createApiClient.js';
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { PERSIST, FLUSH, REHYDRATE, persistStore } from 'redux-persist';
 import { baseApi } from '../api/baseApi';
+import { createRevocationQueue } from '../api/client/createRevocationQueue';
 import { createTokenStore } from '../api/client/createTokenStore';
 import { showErrorToast } from '../utils/showErrorToast';
 import { createRootReducer } from './createRootReducer';
@@ -35,7 +36,7 @@ function showStorageError() {
  * Creates the store and starts restoring it. `store.ready` resolves when it is restored,
  * and `store.flush()` when its pending writes are stored.
  *
- * The extra argument of thunks and listeners is `{...services, apiClient, flushStorage}`.
+ * The extra argument of thunks and listeners is `{...services, apiClient, revocationQueue, flushStorage}`.
  */
 export function createStore(services) {
   const tokenStore = createTokenStore(services, showStorageError);
@@ -46,7 +47,13 @@ export function createStore(services) {
     onConnectionResult: updateConnectionState,
     onSessionExpired: expireSession,
   });
-  const extra = { ...services, apiClient, flushStorage };
+  const revocationQueue = createRevocationQueue({
+    apiClient,
+    tokenStore,
+    tokenStorage: services.tokenStorage,
+    onStorageError: showStorageError,
+  });
+  const extra = { ...services, apiClient, revocationQueue, flushStorage };
 
   const listenerMiddleware = createListenerMiddleware({ extra });
   startListeners(listenerMiddleware.startListening);

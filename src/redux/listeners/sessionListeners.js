@@ -62,6 +62,16 @@ export function startSessionListeners(startListening) {
 
   startListening({
     matcher: isAnyOf(
+      signedOut,
+      appStarted,
+      appForegrounded,
+      connectionRestored,
+    ),
+    effect: (_, { extra }) => extra.revocationQueue.revokePendingSessions(),
+  });
+
+  startListening({
+    matcher: isAnyOf(
       appStarted,
       appForegrounded,
       connectionRestored,

@@ -15,11 +15,11 @@ function updateUser(changes) {
 
 /** Works offline too: the device does not wait for the server. */
 export function signOut() {
-  return async (dispatch, _getState, { apiClient, flushStorage }) => {
-    apiClient.revokeSession();
+  return async (dispatch, _getState, { revocationQueue, flushStorage }) => {
+    const queueWrite = revocationQueue.addCurrentSession();
     dispatch(signedOut());
 
-    await flushStorage();
+    await Promise.all([queueWrite, flushStorage()]);
   };
 }
 

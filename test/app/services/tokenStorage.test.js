@@ -48,3 +48,17 @@ test('clears the keychain entry', async () => {
     service: 'ru.calendula.app.session',
   });
 });
+
+test('has no pending revocations when the keychain has no entry', async () => {
+  getGenericPassword.mockResolvedValue(false);
+
+  expect(await tokenStorage.readPendingRevocations()).toEqual([]);
+});
+
+test("stores pending revocations apart from the session's tokens", async () => {
+  await tokenStorage.writePendingRevocations([]);
+
+  expect(setGenericPassword.mock.lastCall[2].service).toBe(
+    'ru.calendula.app.revocations',
+  );
+});

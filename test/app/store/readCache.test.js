@@ -199,6 +199,22 @@ test('keeps the pharmacies after a sign-out with no network', async () => {
   expect(data.map(({ id }) => id)).toContain(pharmacy.id);
 });
 
+test('sends no token with a public read', async () => {
+  const app = await startStore({
+    server,
+    customer: await server.createTestCustomer(),
+  });
+  const handleRequest = jest.fn((_request, forward) => forward());
+  app.interceptRequests(matchRequests('GET /pharmacies', handleRequest));
+
+  await loadQuery(app, getPharmacies);
+
+  expect(handleRequest.mock.lastCall[2].headers).toEqual({
+    Accept: 'application/json',
+    'Accept-Language': 'ru',
+  });
+});
+
 test('writes a throttled response when the app goes to the background', async () => {
   const app = await startStore({ server });
   await loadTexts(app, [1], 'Нурофен');
