@@ -13,6 +13,23 @@
   src: url('../../assets/fonts/Lato-Black.ttf');
 }
 
+/* Lato has no ruble sign. A browser would draw its fallback at the regular weight. */
+@font-face {
+  font-family: Lato-Bold;
+  src:
+    local('Roboto Bold'), local('Arial Bold'),
+    local('DejaVu Sans Condensed Bold');
+  unicode-range: U+20BD;
+}
+
+@font-face {
+  font-family: Lato-Black;
+  src:
+    local('Roboto Bold'), local('Arial Bold'),
+    local('DejaVu Sans Condensed Bold');
+  unicode-range: U+20BD;
+}
+
 @font-face {
   font-family: MaterialDesignIcons;
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');

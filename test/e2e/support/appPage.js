@@ -4,7 +4,7 @@ import {
   onboardingCompleted,
 } from '../../../src/redux/slices/settingsSlice.js';
 
-function dispatchAction(page, action) {
+export function dispatchAction(page, action) {
   return page.evaluate(pageAction => {
     window.calendulaPreview.store.dispatch(pageAction);
   }, action);

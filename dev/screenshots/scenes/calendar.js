@@ -1,0 +1,48 @@
+import { createDataStates } from '../createDataStates.js';
+import { fetchProduct, LONG_NAME_PRODUCT } from '../sceneData.js';
+import { fill, press } from '../steps.js';
+
+const calendar = { route: 'Calendar' };
+const courseForm = { route: 'CourseForm' };
+
+export default [
+  { name: 'calendar', ...calendar },
+  { name: 'calendar-scrolled', ...calendar, scrollScreens: 1 },
+  { name: 'calendar-empty-guest', ...calendar, login: null },
+  { name: 'calendar-denied', ...calendar, permissions: 'denied' },
+  {
+    name: 'calendar-month-sheet',
+    ...calendar,
+    steps: [({ page, t }) => page.getByLabel(t('calendar.chooseDay')).click()],
+  },
+  ...createDataStates('calendar', calendar),
+  { name: 'course-form', ...courseForm },
+  {
+    name: 'course-form-long-name',
+    ...courseForm,
+    params: async context => ({
+      product: await fetchProduct(context, LONG_NAME_PRODUCT),
+    }),
+  },
+  {
+    name: 'course-form-edit',
+    ...calendar,
+    steps: [press('calendar.courses.edit')],
+    scrollScreens: 1,
+  },
+  {
+    name: 'course-form-delete-sheet',
+    ...calendar,
+    steps: [press('calendar.courses.edit'), press('calendar.form.delete')],
+  },
+  {
+    name: 'course-form-invalid',
+    ...courseForm,
+    steps: [press('calendar.form.save')],
+  },
+  {
+    name: 'course-form-discard-sheet',
+    ...courseForm,
+    steps: [fill('calendar.form.dose', '1'), press('common.back')],
+  },
+];

@@ -1,0 +1,89 @@
+import { ANNA, DOCTOR } from '../../sampleData/testLogins.js';
+import { createDataStates } from '../createDataStates.js';
+import { LONG_NAME_PRODUCT, POPULAR_PRODUCT } from '../sceneData.js';
+import { fill, press } from '../steps.js';
+
+const cart = { route: 'Cart', cart: { [POPULAR_PRODUCT]: 2, Аквадетрим: 2 } };
+const insufficientCart = {
+  route: 'Cart',
+  cart: { [POPULAR_PRODUCT]: 2, Аквадетрим: 3 },
+};
+const selectDelivery = press('cart.types.delivery');
+const checkOut = press('cart.checkOut');
+
+function applyCoupon(code) {
+  return [
+    press('cart.coupon.add'),
+    fill('cart.coupon.code', code),
+    press('cart.coupon.apply'),
+  ];
+}
+
+function enableBonuses({ page }) {
+  return page.getByRole('switch').click();
+}
+
+export default [
+  {
+    name: 'cart',
+    ...cart,
+    steps: [...applyCoupon('ЗИМА10'), enableBonuses],
+    scrollScreens: 0,
+  },
+  { name: 'cart-insufficient-stock', ...insufficientCart },
+  { name: 'cart-scrolled', ...cart, scrollScreens: 2 },
+  { name: 'cart-guest', ...cart, login: null },
+  { name: 'cart-empty', route: 'Cart' },
+  {
+    name: 'cart-long-name',
+    route: 'Cart',
+    cart: { [LONG_NAME_PRODUCT]: 1 },
+    login: DOCTOR,
+  },
+  {
+    name: 'cart-delivery',
+    route: 'Cart',
+    cart: { Амоксициллин: 1, Липобейз: 1 },
+    steps: [selectDelivery],
+  },
+  {
+    name: 'cart-address-sheet',
+    ...cart,
+    steps: [
+      selectDelivery,
+      ({ page }) => page.getByText(ANNA.address.line).click(),
+    ],
+  },
+  {
+    name: 'cart-slot-sheet',
+    ...cart,
+    steps: [selectDelivery, press('cart.slot.earliest')],
+  },
+  {
+    name: 'cart-analogue-sheet',
+    ...insufficientCart,
+    steps: [press('cart.line.chooseAnalogue')],
+  },
+  { name: 'cart-coupon-invalid', ...cart, steps: applyCoupon('ЛЕТО') },
+  {
+    name: 'cart-bonus-sheet',
+    ...cart,
+    steps: [enableBonuses, press('cart.bonuses.change')],
+  },
+  { name: 'cart-clear-sheet', ...cart, steps: [press('cart.clear.action')] },
+  {
+    name: 'cart-pharmacy-choice',
+    ...insufficientCart,
+    route: 'PharmacyChoice',
+  },
+  ...createDataStates('cart', cart),
+  { name: 'checkout', ...cart, steps: [checkOut] },
+  { name: 'checkout-delivery', ...cart, steps: [selectDelivery, checkOut] },
+  {
+    name: 'checkout-long-name',
+    route: 'Checkout',
+    cart: { [LONG_NAME_PRODUCT]: 1 },
+    login: DOCTOR,
+  },
+  ...createDataStates('checkout', { ...cart, route: 'Checkout' }),
+];

@@ -1,0 +1,54 @@
+import { fill, press } from '../steps.js';
+
+// The server limits how often one address gets a code, so each scene and language has its own.
+function requestCode(userName) {
+  return [
+    context =>
+      fill(
+        'signIn.email.label',
+        `${userName}.${context.language}@example.com`,
+      )(context),
+    press('signIn.email.submit'),
+  ];
+}
+
+function enterMailedCode(userName) {
+  return context =>
+    fill(
+      'signIn.code.label',
+      context.server.mailbox.getLatestCode(
+        `${userName}.${context.language}@example.com`,
+      ),
+    )(context);
+}
+
+const signIn = { route: 'SignIn', login: null };
+
+export default [
+  { name: 'onboarding', route: 'Onboarding', login: null },
+  { name: 'sign-in', ...signIn },
+  {
+    name: 'sign-in-invalid',
+    ...signIn,
+    steps: [fill('signIn.email.label', 'anna@'), press('signIn.email.submit')],
+  },
+  {
+    name: 'sign-in-code',
+    ...signIn,
+    steps: [...requestCode('vera'), fill('signIn.code.label', '7305')],
+  },
+  {
+    name: 'sign-in-code-invalid',
+    ...signIn,
+    steps: [...requestCode('ivan'), fill('signIn.code.label', '000000')],
+  },
+  {
+    name: 'sign-in-contact-invalid',
+    ...signIn,
+    steps: [
+      ...requestCode('oleg'),
+      enterMailedCode('oleg'),
+      press('signIn.contact.submit'),
+    ],
+  },
+];
