@@ -108,7 +108,7 @@ function abbreviateForm(form) {
   );
 }
 
-/** Returns the line under a product's name, such as `Таблетки 400 мг, 12 шт.` */
+/** Returns the line under a product's name, such as `Таблетки 400 мг, 12 шт.`, with a no-break space before each unit. */
 export function formatProductDetails({ form, dosage, packSize }) {
   const dosageLabel = formatDosage(dosage);
   const packLabel = formatPackSize(packSize);
@@ -118,5 +118,6 @@ export function formatProductDetails({ form, dosage, packSize }) {
 
   return [formWithDosage, packLabel !== dosageLabel && packLabel]
     .filter(Boolean)
-    .join(', ');
+    .join(', ')
+    .replace(/(\d) (?=[А-яЁё])/g, '$1\u00A0');
 }

@@ -18,14 +18,14 @@ export function formatTime(instant) {
   return toMoscowMoment(instant).format('HH:mm');
 }
 
-/** `24 января` */
+/** `24 января`, with a no-break space. */
 export function formatDayMonth(instant) {
-  return toMoscowMoment(instant).format('D MMMM');
+  return toMoscowMoment(instant).format('D\u00A0MMMM');
 }
 
 /** `24 января 2027` */
 export function formatFullDate(instant) {
-  return toMoscowMoment(instant).format('D MMMM YYYY');
+  return toMoscowMoment(instant).format('D\u00A0MMMM YYYY');
 }
 
 /** `16 января, 11:40` */

@@ -38,11 +38,25 @@ for (const [form, dosage, packSize, expectedLine] of [
 ]) {
   test(`formats the line "${expectedLine}"`, () => {
     assert.equal(
-      formatProductDetails({ form, dosage, packSize }),
+      formatProductDetails({ form, dosage, packSize }).replaceAll(
+        '\u00A0',
+        ' ',
+      ),
       expectedLine,
     );
   });
 }
+
+test('joins each amount to its unit with a no-break space', () => {
+  assert.equal(
+    formatProductDetails({
+      form: 'Таблетки',
+      dosage: '400 мг',
+      packSize: '12 шт.',
+    }),
+    'Таблетки 400\u00A0мг, 12\u00A0шт.',
+  );
+});
 
 test('an ingredient keeps its Latin designations in upper case', () => {
   assert.equal(

@@ -9,7 +9,7 @@ export default {
   invalidAmount: 'Check the amount',
   invalidPoint: 'Mark the point on the map',
   invalidBarcode: 'This is not a valid barcode. Check the digits',
-  invalidPhone: 'Enter the full number, such as +7 916 123-45-67',
+  invalidPhone: 'Enter the full number, such as +7\u00A0916\u00A0123-45-67',
   invalidEmail: 'Check the email address',
   invalidCode: 'The code has 6 digits',
   invalidPickupCode: 'The pickup code has 4 digits',

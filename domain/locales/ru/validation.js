@@ -9,7 +9,7 @@ export default {
   invalidAmount: 'Проверьте сумму',
   invalidPoint: 'Отметьте точку на карте',
   invalidBarcode: 'Такого штрихкода не бывает. Проверьте цифры',
-  invalidPhone: 'Введите номер полностью, например +7 916 123-45-67',
+  invalidPhone: 'Введите номер полностью, например +7\u00A0916\u00A0123-45-67',
   invalidEmail: 'Проверьте адрес почты',
   invalidCode: 'В коде 6 цифр',
   invalidPickupCode: 'В коде получения 4 цифры',
