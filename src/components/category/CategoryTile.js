@@ -8,7 +8,7 @@ import IconTile from '../view/IconTile';
 import { formatProductCount } from './formatProductCount';
 import { getCategoryArtwork } from './getCategoryArtwork';
 
-const CIRCLE_SIZE = 108;
+const CIRCLE_SIZE = 104;
 const DRAWING_SIZE = 68;
 
 export default function CategoryTile({ category, style, onPress }) {
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   },
   circle: {
     position: 'absolute',
-    top: -30,
+    top: -28,
     right: -20,
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

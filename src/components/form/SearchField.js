@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import { colors } from '../../styles/colors';
 import { radii, sizes, spacing } from '../../styles/layout';
 import { typography } from '../../styles/typography';
@@ -25,8 +26,13 @@ export default function SearchField({
   ...inputProps
 }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const labelText = label ?? t('common.search.label');
-  const placeholderText = placeholder ?? t('common.search.placeholder');
+  const placeholderText =
+    placeholder ??
+    t(
+      isNarrow ? 'common.search.shortPlaceholder' : 'common.search.placeholder',
+    );
 
   return (
     <View style={[styles.row, style]}>

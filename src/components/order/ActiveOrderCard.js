@@ -6,6 +6,7 @@ import {
 import { formatDateTime } from '@calendula/domain/client/formatDate.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import useNow from '../../hooks/useNow';
 import usePharmacy from '../../hooks/usePharmacy';
 import ListCard from '../view/ListCard';
@@ -18,6 +19,8 @@ export default function ActiveOrderCard({ order }) {
   const now = useNow();
   const { pharmacy } = usePharmacy(order.pharmacyId);
   const { icon, tone } = describeOrderStatus(order.status);
+  const hasPickupCode = order.status === 'ready';
+  const hasIcon = !(useIsNarrowWindow() && hasPickupCode);
 
   function describeNextStep() {
     if (order.type === 'delivery') {
@@ -33,16 +36,14 @@ export default function ActiveOrderCard({ order }) {
   return (
     <ListCard>
       <ListRow
-        icon={icon}
+        icon={hasIcon && icon}
         tone={tone}
         title={t(`orders.headlines.${order.status}`)}
         subtitle={describeNextStep()}
         trailing={
-          order.status === 'ready' && (
-            <CompactPickupCode code={order.pickupCode} />
-          )
+          hasPickupCode && <CompactPickupCode code={order.pickupCode} />
         }
-        hasChevron={order.status !== 'ready'}
+        hasChevron={!hasPickupCode}
         onPress={() =>
           navigation.navigate('OrderDetail', { orderId: order.id })
         }

@@ -5,6 +5,7 @@ import {
 } from '@calendula/domain/client/formatDate.js';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import useNow from '../../hooks/useNow';
 import { cartSlotSelected, selectCart } from '../../redux/slices/cartSlice';
@@ -61,6 +62,7 @@ export default function DeliverySlotRow({ slots }) {
                     aria-label={formatDeliverySlot(slot.start, now)}
                     label={`${formatTime(slot.start)}–${formatTime(slot.end)}`}
                     isSelected={slot.start === slotStart}
+                    style={styles.slot}
                     onPress={() => selectSlot(slot)}
                   />
                 ))}
@@ -71,3 +73,7 @@ export default function DeliverySlotRow({ slots }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  slot: { flexGrow: 1, width: '40%', maxWidth: '49%' },
+});

@@ -4,7 +4,8 @@ import {
 } from '@calendula/domain/productLabels.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../styles/layout';
 import AppText from '../view/AppText';
 import Badge from '../view/Badge';
@@ -17,11 +18,11 @@ import ProductImage from './ProductImage';
 import ProductLink from './ProductLink';
 
 const IMAGE_SIZE = 88;
-const MIN_WINDOW_WIDTH_FOR_INDENT = 375;
+const NARROW_IMAGE_SIZE = 64;
 
 function ProductRow({ product, pharmacyId }) {
   const { t } = useTranslation();
-  const { width: windowWidth } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const details = formatProductDetails(product);
   const manufacturer = formatManufacturer(product.manufacturer);
 
@@ -32,7 +33,10 @@ function ProductRow({ product, pharmacyId }) {
         pharmacyId={pharmacyId}
         style={styles.summary}
       >
-        <ProductImage product={product} size={IMAGE_SIZE} />
+        <ProductImage
+          product={product}
+          size={isNarrow ? NARROW_IMAGE_SIZE : IMAGE_SIZE}
+        />
         <View style={styles.texts}>
           <AppText variant="subtitle" numberOfLines={2}>
             {product.name}
@@ -51,9 +55,7 @@ function ProductRow({ product, pharmacyId }) {
         <DiscountBadge product={product} style={styles.discount} />
       </ProductLink>
       <View style={styles.priceRow}>
-        {windowWidth >= MIN_WINDOW_WIDTH_FOR_INDENT && (
-          <View style={styles.indent} />
-        )}
+        {!isNarrow && <View style={styles.indent} />}
         <ListPrice product={product} style={styles.price} />
         <AddToCartButton product={product} style={styles.button} />
       </View>

@@ -2,6 +2,8 @@ import { MAX_LINE_QTY } from '@calendula/domain/cartLines.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import usePulseStyle from '../../hooks/usePulseStyle';
 import { colors } from '../../styles/colors';
 import { radii, sizes } from '../../styles/layout';
 import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
@@ -14,6 +16,7 @@ import QuantitySheet from './QuantitySheet';
 export default function QuantityStepper({ qty, productName, onChange, style }) {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
+  const pulseStyle = usePulseStyle(qty);
 
   return (
     <View style={[styles.stepper, style]}>
@@ -30,12 +33,14 @@ export default function QuantityStepper({ qty, productName, onChange, style }) {
         style={styles.count}
         onPress={() => setIsEditing(true)}
       >
-        <AppText
-          variant="subtitle"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-        >
-          {qty}
-        </AppText>
+        <Animated.View style={pulseStyle}>
+          <AppText
+            variant="subtitle"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
+            {qty}
+          </AppText>
+        </Animated.View>
       </AppPressable>
       <IconButton
         icon="plus"

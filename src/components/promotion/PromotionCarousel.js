@@ -1,36 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import useSlideWidth from '../../hooks/useSlideWidth';
 import { radii, spacing } from '../../styles/layout';
-import AppPressable from '../view/AppPressable';
 import Skeleton from '../view/Skeleton';
-import { describePromotion } from './describePromotion';
-import PromotionBanner, { BANNER_ASPECT_RATIO } from './PromotionBanner';
+import { BANNER_ASPECT_RATIO } from './PromotionBanner';
+import PromotionSlide, { CAPTION_HEIGHT } from './PromotionSlide';
 import useCurrentPromotions from './useCurrentPromotions';
-
-const MAX_BANNER_WIDTH = 420;
-const NEXT_BANNER_VISIBLE_WIDTH = 24;
 
 /** Scrolls from edge to edge, so its parent has no side padding. Draws nothing without promotions. */
 export default function PromotionCarousel({ style }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { width: windowWidth } = useWindowDimensions();
   const { currentData: promotions, isFetching } = useCurrentPromotions();
-
-  const reservedWidth =
-    promotions?.length === 1 ? 0 : NEXT_BANNER_VISIBLE_WIDTH;
-  const width = Math.min(
-    windowWidth - 2 * spacing.lg - reservedWidth,
-    MAX_BANNER_WIDTH,
-  );
+  const width = useSlideWidth(promotions?.length);
 
   if (!promotions && isFetching) {
     return (
       <View style={[styles.content, style]}>
         <Skeleton
           width={width}
-          height={width / BANNER_ASPECT_RATIO}
+          height={width / BANNER_ASPECT_RATIO + CAPTION_HEIGHT}
           radius={radii.card}
         />
       </View>
@@ -52,15 +40,7 @@ export default function PromotionCarousel({ style }) {
       style={[styles.list, style]}
       contentContainerStyle={styles.content}
       renderItem={({ item }) => (
-        <AppPressable
-          aria-label={describePromotion(item)}
-          style={{ width }}
-          onPress={() =>
-            navigation.navigate('Promotion', { promotionId: item.id })
-          }
-        >
-          <PromotionBanner hasLabels promotion={item} />
-        </AppPressable>
+        <PromotionSlide promotion={item} width={width} />
       )}
     />
   );

@@ -1,34 +1,14 @@
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
+import usePulseStyle from '../../hooks/usePulseStyle';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/layout';
 import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
 import AppText from './AppText';
 
-const PEAK_SCALE = 1.25;
-const SCALE_DURATION_MS = 130;
-
 /** A count over its parent's top right corner. The parent's label must include the count. */
 export default function CountBadge({ count }) {
-  const scale = useSharedValue(1);
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
-
-  useEffect(() => {
-    scale.set(
-      withSequence(
-        withTiming(PEAK_SCALE, { duration: SCALE_DURATION_MS }),
-        withTiming(1, { duration: SCALE_DURATION_MS }),
-      ),
-    );
-  }, [count, scale]);
+  const animatedStyle = usePulseStyle(count);
 
   return (
     <Animated.View aria-hidden style={[styles.badge, animatedStyle]}>

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles/layout';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import { tones } from '../../styles/colors';
 import Petals from '../artwork/Petals';
 import AppText from './AppText';
@@ -7,7 +8,8 @@ import Button from './Button';
 import Icon from './Icon';
 
 const ARTWORK_SIZE = 120;
-const ICON_SIZE = 36;
+const NARROW_ARTWORK_SIZE = 80;
+const ICON_SIZE_RATIO = 0.3;
 
 /** `action` and `secondaryAction` are Button props. The content scrolls if it does not fit. */
 export default function EmptyState({
@@ -19,6 +21,7 @@ export default function EmptyState({
   secondaryAction,
 }) {
   const { foreground } = tones[tone];
+  const size = useIsNarrowWindow() ? NARROW_ARTWORK_SIZE : ARTWORK_SIZE;
 
   return (
     <ScrollView
@@ -26,15 +29,15 @@ export default function EmptyState({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <View style={styles.artwork}>
+      <View style={[styles.artwork, { width: size, height: size }]}>
         <Petals
-          size={ARTWORK_SIZE}
+          size={size}
           color="accent"
           centerColor="surface"
           centerRadius={27}
           style={styles.petals}
         />
-        <Icon name={icon} size={ICON_SIZE} color={foreground} />
+        <Icon name={icon} size={size * ICON_SIZE_RATIO} color={foreground} />
       </View>
       <AppText role="heading" variant="heading" align="center">
         {title}
@@ -58,13 +61,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.xl,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
   },
   artwork: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: ARTWORK_SIZE,
-    height: ARTWORK_SIZE,
     marginBottom: spacing.sm,
   },
   petals: { top: 0, left: 0 },

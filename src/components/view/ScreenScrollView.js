@@ -16,7 +16,7 @@ export default function ScreenScrollView({
       refreshControl={refreshControl}
       contentContainerStyle={[
         styles.content,
-        isPadded && screenPadding,
+        isPadded && styles.padded,
         contentContainerStyle,
       ]}
       {...scrollViewProps}
@@ -26,4 +26,5 @@ export default function ScreenScrollView({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm },
+  padded: screenPadding,
 });

@@ -37,9 +37,9 @@ export default function BonusRow({ quote }) {
           balance: formatInteger(quote.bonusBalance),
         })}
         subtitle={
-          <AppText color="textSecondary">
+          <AppText variant="caption" color="textSecondary">
             {`${t('cart.bonuses.limit', { percent: MAX_BONUS_SPEND_PERCENT })} · `}
-            <AppText weight="bold" color="accentText">
+            <AppText variant="caption" weight="bold" color="accentText">
               {t('cart.bonuses.change')}
             </AppText>
           </AppText>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../components/view/AppText';
 import Icon from '../../components/view/Icon';
@@ -7,6 +8,7 @@ import IconButton from '../../components/view/IconButton';
 import ListRow from '../../components/view/ListRow';
 import { cartCouponRemoved, selectCart } from '../../redux/slices/cartSlice';
 import { findQuoteCouponError } from '../../redux/thunks/cartThunks';
+import { spacing } from '../../styles/layout';
 import CouponSheet from './CouponSheet';
 
 export default function CouponRow({ quote }) {
@@ -38,6 +40,7 @@ export default function CouponRow({ quote }) {
               icon="close"
               variant="muted"
               label={t('cart.coupon.remove')}
+              style={styles.removeButton}
               onPress={() => dispatch(cartCouponRemoved())}
             />
           }
@@ -56,3 +59,7 @@ export default function CouponRow({ quote }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  removeButton: { marginRight: -spacing.md },
+});

@@ -68,6 +68,7 @@ export default function CouponSheet({ isVisible, onClose }) {
         {coupons.map(coupon => (
           <CouponCard
             key={coupon.code}
+            isOnSurface
             coupon={coupon}
             onApply={() => submitCoupon(coupon)}
           />

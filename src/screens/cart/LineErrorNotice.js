@@ -90,7 +90,11 @@ export default function LineErrorNotice({
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: -spacing.xs, padding: spacing.sm },
+  notice: {
+    marginHorizontal: -spacing.xs,
+    marginBottom: spacing.md,
+    padding: spacing.sm,
+  },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.xs },
 });

@@ -10,6 +10,10 @@ import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/layout';
 
 const MAX_NAMED_LINE_COUNT = 3;
+const COMPLETE_KEYS_BY_LINE_COUNT = {
+  1: 'cart.choice.inStock',
+  2: 'cart.choice.both',
+};
 
 export default function PharmacyChoiceCard({
   choice,
@@ -32,13 +36,10 @@ export default function PharmacyChoiceCard({
         }),
       };
     }
-    return {
-      tone: 'success',
-      label:
-        lineCount === 1
-          ? t('cart.choice.inStock')
-          : t('cart.choice.complete', { count: lineCount }),
-    };
+    const labelKey =
+      COMPLETE_KEYS_BY_LINE_COUNT[lineCount] ?? 'cart.choice.complete';
+
+    return { tone: 'success', label: t(labelKey, { count: lineCount }) };
   }
 
   return (

@@ -21,7 +21,7 @@ export default function MessageInput({ value, onChangeText }) {
 
   // An invisible copy of the text sets the field's height. Its trailing space counts an empty last line.
   return (
-    <View style={[styles.field, isFocused && styles.focused, { maxHeight }]}>
+    <View style={[styles.field, { maxHeight }]}>
       <Text aria-hidden style={[styles.text, styles.sizer]}>{`${value} `}</Text>
       <TextInput
         multiline
@@ -30,7 +30,11 @@ export default function MessageInput({ value, onChangeText }) {
         placeholder={t('chat.composer.label')}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
-        style={[StyleSheet.absoluteFill, styles.text]}
+        style={[
+          StyleSheet.absoluteFill,
+          styles.text,
+          isFocused && styles.focused,
+        ]}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -40,19 +44,16 @@ export default function MessageInput({ value, onChangeText }) {
 }
 
 const styles = StyleSheet.create({
-  field: {
-    flex: 1,
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.inputBorder,
-    borderRadius: radii.control,
-  },
+  field: { flex: 1, overflow: 'hidden' },
   focused: { borderColor: colors.accentText },
   text: {
     ...typography.bodyLarge,
     paddingTop: 10,
     paddingBottom: 10,
     paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radii.control,
     color: colors.text,
     textAlignVertical: 'top',
   },

@@ -7,6 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/view/AppText';
 import ListRow from '../../components/view/ListRow';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import useNow from '../../hooks/useNow';
 import useOpeningStatus from '../../hooks/useOpeningStatus';
 import { tones } from '../../styles/colors';
@@ -23,6 +24,7 @@ export default function FavoritePharmacyRow({ pharmacy }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
+  const isNarrow = useIsNarrowWindow();
   const { status, label, tone } = useOpeningStatus(pharmacy);
   const hasSchedule = hasKnownHours(pharmacy) && status !== 'open24h';
 
@@ -32,7 +34,7 @@ export default function FavoritePharmacyRow({ pharmacy }) {
       title={pharmacy.address}
       subtitle={
         <AppText color="textSecondary">
-          {`${t('home.pharmacy.label')} · `}
+          {!isNarrow && `${t('home.pharmacy.label')} · `}
           <AppText weight="bold" color={tones[tone].foreground}>
             {label}
           </AppText>

@@ -50,6 +50,7 @@ export default function HomeScreen({ navigation }) {
           <NextDoseTile style={styles.tile} />
         </View>
         <ProductCarousel
+          hasWideCards
           title={t('home.buyAgain')}
           action={createLink(t('home.allOrders'), 'Orders')}
           products={content.purchasedProducts}

@@ -1,10 +1,19 @@
 import { FlatList, StyleSheet } from 'react-native';
 import SectionHeader from '../../components/view/SectionHeader';
+import useSlideWidth from '../../hooks/useSlideWidth';
 import { spacing } from '../../styles/layout';
 import ProductCard from './ProductCard';
+import WideProductCard from './WideProductCard';
 
 /** Draws nothing without `products`. `action` is `{label, onPress}`. */
-export default function ProductCarousel({ title, action, products }) {
+export default function ProductCarousel({
+  title,
+  action,
+  products,
+  hasWideCards = false,
+}) {
+  const slideWidth = useSlideWidth(products.length);
+
   if (products.length === 0) {
     return null;
   }
@@ -16,7 +25,15 @@ export default function ProductCarousel({ title, action, products }) {
         horizontal
         aria-label={title}
         data={products}
-        renderItem={({ item }) => <ProductCard product={item} />}
+        renderItem={({ item }) =>
+          hasWideCards ? (
+            <WideProductCard product={item} width={slideWidth} />
+          ) : (
+            <ProductCard product={item} />
+          )
+        }
+        decelerationRate="fast"
+        snapToInterval={hasWideCards ? slideWidth + spacing.sm : undefined}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         style={styles.list}

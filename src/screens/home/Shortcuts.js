@@ -70,7 +70,11 @@ export default function Shortcuts() {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingHorizontal: spacing.xs },
+  card: {
+    flexDirection: 'row',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   shortcut: {
     flexGrow: 1,
     alignItems: 'center',

@@ -8,9 +8,9 @@ import QueryState from '../../components/view/QueryState';
 import Screen from '../../components/view/Screen';
 import ScreenHeader from '../../components/view/ScreenHeader';
 import ScreenScrollView from '../../components/view/ScreenScrollView';
+import SkeletonCards from '../../components/view/SkeletonCards';
 import { spacing } from '../../styles/layout';
 import Barcode from './Barcode';
-import LoyaltySkeleton from './LoyaltySkeleton';
 
 // Wider modules would exceed the largest size that GS1 allows for retail scanners.
 const MAX_BARCODE_WIDTH = 480;
@@ -28,7 +28,10 @@ export default function CardBarcodeScreen() {
         <ScreenHeader title={t('loyalty.cardTitle')} hasCartButton={false} />
       }
     >
-      <QueryState query={query} skeleton={<LoyaltySkeleton />}>
+      <QueryState
+        query={query}
+        skeleton={<SkeletonCards heights={[120, 204]} />}
+      >
         {card => (
           <ScreenScrollView
             isPadded={false}

@@ -1,9 +1,9 @@
 import QueryState from '../../components/view/QueryState';
 import ScreenScrollView from '../../components/view/ScreenScrollView';
+import SkeletonCards from '../../components/view/SkeletonCards';
 import CouponSection from './CouponSection';
 import ExpiringBonuses from './ExpiringBonuses';
 import LoyaltyCard from './LoyaltyCard';
-import LoyaltySkeleton from './LoyaltySkeleton';
 import ProgramRulesRow from './ProgramRulesRow';
 import RecentTransactions from './RecentTransactions';
 import TierProgress from './TierProgress';
@@ -14,7 +14,10 @@ export default function CardOverview() {
     useCardOverview();
 
   return (
-    <QueryState query={cardQuery} skeleton={<LoyaltySkeleton />}>
+    <QueryState
+      query={cardQuery}
+      skeleton={<SkeletonCards heights={[204, 48, 120]} />}
+    >
       {card => (
         <ScreenScrollView onRefresh={refreshOverview}>
           <LoyaltyCard card={card} />

@@ -15,7 +15,14 @@ function formatDiscount({ discountType, value }) {
     : formatKopecks(-value);
 }
 
-export default function CouponCard({ coupon, isApplied, onApply, onRemove }) {
+/** `isOnSurface` grays the card, for a white parent such as a sheet. */
+export default function CouponCard({
+  coupon,
+  isApplied,
+  isOnSurface = false,
+  onApply,
+  onRemove,
+}) {
   const { t } = useTranslation();
   const actionLabel = t(
     isApplied ? 'loyalty.coupons.remove' : 'loyalty.coupons.apply',
@@ -29,16 +36,20 @@ export default function CouponCard({ coupon, isApplied, onApply, onRemove }) {
       date: formatDayMonth(coupon.validUntil),
     },
   );
+  const [cardColor, parentColor] = isOnSurface
+    ? [colors.background, colors.surface]
+    : [colors.surface, colors.background];
+  const notchStyle = [styles.notch, { backgroundColor: parentColor }];
 
   return (
-    <View style={styles.coupon}>
+    <View style={[styles.coupon, { backgroundColor: cardColor }]}>
       <View style={styles.iconColumn}>
         <Icon
           name={coupon.personal ? 'gift-outline' : 'ticket-percent-outline'}
           color="accentText"
         />
-        <View style={[styles.notch, styles.topNotch]} />
-        <View style={[styles.notch, styles.bottomNotch]} />
+        <View style={[notchStyle, styles.topNotch]} />
+        <View style={[notchStyle, styles.bottomNotch]} />
       </View>
       <View style={styles.body}>
         <View accessible style={styles.texts}>
@@ -61,7 +72,7 @@ export default function CouponCard({ coupon, isApplied, onApply, onRemove }) {
           )}
         </View>
         <Button
-          variant="secondary"
+          variant={isOnSurface ? 'surface' : 'secondary'}
           size="small"
           label={actionLabel}
           aria-label={`${actionLabel}: ${coupon.title}`}
@@ -78,7 +89,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     overflow: 'hidden',
     borderRadius: radii.card,
-    backgroundColor: colors.surface,
   },
   iconColumn: {
     alignItems: 'center',
@@ -92,7 +102,6 @@ const styles = StyleSheet.create({
     width: 12,
     height: 12,
     borderRadius: radii.round,
-    backgroundColor: colors.background,
   },
   topNotch: { top: -6 },
   bottomNotch: { bottom: -6 },

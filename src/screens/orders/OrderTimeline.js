@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/view/AppText';
 import Card from '../../components/view/Card';
 import Icon from '../../components/view/Icon';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/layout';
 import { listTimelineSteps } from './listTimelineSteps';
@@ -18,6 +19,7 @@ const MARKER_ICONS = {
 export default function OrderTimeline({ order, now }) {
   const { t } = useTranslation();
   const steps = listTimelineSteps(order);
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <Card>
@@ -39,7 +41,13 @@ export default function OrderTimeline({ order, now }) {
                 />
               )}
             </View>
-            <View style={[styles.texts, !isLast && styles.spaced]}>
+            <View
+              style={[
+                styles.texts,
+                !isNarrow && styles.inline,
+                !isLast && styles.spaced,
+              ]}
+            >
               <AppText
                 weight={state === 'current' ? 'bold' : 'regular'}
                 color={createdAt ? 'text' : 'textSecondary'}
@@ -74,13 +82,12 @@ const styles = StyleSheet.create({
   failed: { backgroundColor: colors.error },
   current: { backgroundColor: colors.accent },
   upcoming: { borderWidth: 2, borderColor: colors.border },
-  texts: {
-    flex: 1,
+  texts: { flex: 1, paddingTop: spacing.xxs },
+  inline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
-    paddingTop: spacing.xxs,
   },
   spaced: { paddingBottom: spacing.lg },
 });

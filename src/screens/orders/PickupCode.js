@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/view/AppText';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/layout';
 
 export default function PickupCode({ code }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const digits = [...code];
 
   return (
@@ -15,7 +17,10 @@ export default function PickupCode({ code }) {
       aria-label={`${t('orders.pickupCode')}: ${digits.join(' ')}`}
       style={styles.panel}
     >
-      <AppText weight="bold" style={styles.label}>
+      <AppText
+        weight="bold"
+        style={[styles.label, !isNarrow && styles.sideLabel]}
+      >
         {t('orders.pickupCode')}
       </AppText>
       <View style={styles.digits}>
@@ -40,6 +45,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accentTintStrong,
   },
   label: { marginLeft: spacing.xxs },
+  sideLabel: { maxWidth: 96 },
   digits: { flexDirection: 'row', flexGrow: 1, flexBasis: 170, gap: 6 },
   digit: {
     flex: 1,

@@ -7,12 +7,14 @@ import AppText from '../../components/view/AppText';
 import Button from '../../components/view/Button';
 import StickyFooter from '../../components/view/StickyFooter';
 import useCartQty from '../../hooks/useCartQty';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../styles/layout';
 
 export default function ProductFooter({ product }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [qty, setQty] = useCartQty(product);
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <StickyFooter style={styles.footer}>
@@ -33,7 +35,7 @@ export default function ProductFooter({ product }) {
             onChange={setQty}
           />
           <Button
-            label={t('product.inCart', {
+            label={t(isNarrow ? 'product.inCartStacked' : 'product.inCart', {
               total: formatKopecks(product.finalPriceKopecks * qty),
             })}
             style={styles.cartButton}

@@ -11,7 +11,7 @@ import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/layout';
 import GallerySlide from './GallerySlide';
 
-const MAX_HEIGHT = 240;
+const MAX_HEIGHT = 200;
 const PLACEHOLDER_HEIGHT = 150;
 const WINDOW_HEIGHT_RATIO = 0.28;
 const DOT_SIZE = 6;

@@ -53,6 +53,7 @@ export default function ProductOverview({ product, pharmacyId }) {
           size="small"
           icon="calendar-plus"
           label={t('product.addToCalendar')}
+          style={styles.calendarButton}
           onPress={() => navigation.navigate('CourseForm', { product })}
         />
       </View>
@@ -77,8 +78,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  price: { maxWidth: '100%' },
+  // The price takes the free space of a shared row; on a row of its own the button fills it.
+  price: { flexGrow: 100, maxWidth: '100%' },
+  calendarButton: { flexGrow: 1 },
 });

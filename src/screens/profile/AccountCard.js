@@ -15,12 +15,11 @@ import { spacing } from '../../styles/layout';
 export default function AccountCard({ user }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const petals = <Petals size={170} style={styles.petals} />;
 
   if (!user) {
     return (
       <Card style={styles.card}>
-        {petals}
+        <Petals size={170} style={styles.cornerPetals} />
         <AppText variant="title">{t('profile.guest.title')}</AppText>
         <AppText variant="bodyLarge">{t('profile.guest.message')}</AppText>
         <Button
@@ -38,7 +37,6 @@ export default function AccountCard({ user }) {
       style={[styles.card, styles.row]}
       onPress={() => navigation.navigate('ProfileForm')}
     >
-      {petals}
       <IconTile isRound icon="account-outline" size={52} />
       <View style={styles.texts}>
         <AppText variant="title">
@@ -47,7 +45,10 @@ export default function AccountCard({ user }) {
         {Boolean(user.phone) && <AppText>{formatPhone(user.phone)}</AppText>}
         <AppText>{user.email}</AppText>
       </View>
-      <Icon name="pencil-outline" />
+      <View style={styles.editMark}>
+        <Petals size={130} />
+        <Icon name="pencil-outline" />
+      </View>
     </Card>
   );
 }
@@ -60,6 +61,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.accent,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1 },
-  petals: { top: -56, right: -48 },
+  texts: { flex: 1, zIndex: 1 },
+  editMark: { alignItems: 'center', justifyContent: 'center' },
+  cornerPetals: { top: -56, right: -48 },
 });

@@ -14,7 +14,7 @@ export default function PromotionCard({
 }) {
   return (
     <Card style={styles.card} {...cardProps}>
-      <PromotionBanner promotion={promotion} style={styles.banner} />
+      <PromotionBanner promotion={promotion} />
       <View style={styles.texts}>
         <AppText variant="heading">{promotion.title}</AppText>
         <View style={styles.details}>
@@ -29,7 +29,6 @@ export default function PromotionCard({
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 0, paddingVertical: 0, overflow: 'hidden' },
-  banner: { borderRadius: 0 },
   texts: { ...screenPadding, gap: spacing.xs },
   details: {
     flexDirection: 'row',

@@ -5,7 +5,7 @@ import EmptyState from '../../components/view/EmptyState';
 import QueryState from '../../components/view/QueryState';
 import Screen from '../../components/view/Screen';
 import ScreenHeader from '../../components/view/ScreenHeader';
-import SkeletonList from '../../components/view/SkeletonList';
+import SkeletonCards from '../../components/view/SkeletonCards';
 import useNow from '../../hooks/useNow';
 import PromotionProducts from './PromotionProducts';
 
@@ -30,7 +30,10 @@ export default function PromotionScreen({ navigation, route }) {
           }}
         />
       ) : (
-        <QueryState query={query} skeleton={<SkeletonList imageSize={88} />}>
+        <QueryState
+          query={query}
+          skeleton={<SkeletonCards heights={[240, 160]} />}
+        >
           {promotion => <PromotionProducts promotion={promotion} />}
         </QueryState>
       )}

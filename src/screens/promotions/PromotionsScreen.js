@@ -3,7 +3,7 @@ import useCurrentPromotions from '../../components/promotion/useCurrentPromotion
 import QueryState from '../../components/view/QueryState';
 import Screen from '../../components/view/Screen';
 import ScreenHeader from '../../components/view/ScreenHeader';
-import SkeletonList from '../../components/view/SkeletonList';
+import SkeletonCards from '../../components/view/SkeletonCards';
 import PromotionList from './PromotionList';
 
 export default function PromotionsScreen() {
@@ -12,7 +12,10 @@ export default function PromotionsScreen() {
 
   return (
     <Screen header={<ScreenHeader title={t('promotions.title')} />}>
-      <QueryState query={query} skeleton={<SkeletonList imageSize={88} />}>
+      <QueryState
+        query={query}
+        skeleton={<SkeletonCards heights={[200, 200]} />}
+      >
         {promotions => <PromotionList promotions={promotions} query={query} />}
       </QueryState>
     </Screen>

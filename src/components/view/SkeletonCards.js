@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Skeleton from '../../components/view/Skeleton';
 import { radii, screenPadding, spacing } from '../../styles/layout';
+import Skeleton from './Skeleton';
 
-export default function LoyaltySkeleton() {
+export default function SkeletonCards({ heights }) {
   const { t } = useTranslation();
 
   return (
@@ -11,15 +11,15 @@ export default function LoyaltySkeleton() {
       accessible
       aria-busy
       aria-label={t('common.loading')}
-      style={styles.skeleton}
+      style={styles.cards}
     >
-      <Skeleton height={204} radius={radii.card} />
-      <Skeleton height={48} radius={radii.card} />
-      <Skeleton height={120} radius={radii.card} />
+      {heights.map((height, index) => (
+        <Skeleton key={index} height={height} radius={radii.card} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { ...screenPadding, gap: spacing.sm },
+  cards: { ...screenPadding, gap: spacing.sm },
 });
