@@ -4,7 +4,8 @@ import {
 } from '@calendula/domain/client/apiErrors.js';
 import { calculateBackoffDelay } from '@calendula/domain/client/calculateBackoffDelay.js';
 import { isAnyOf } from '@reduxjs/toolkit';
-import { chatApi, emitMessage, uploadImage } from '../../api/chatApi';
+import { chatApi } from '../../api/chatApi';
+import { emitMessage, uploadImage } from '../../api/chatRequests';
 import { appStarted, socketConnected } from '../lifecycleActions';
 import {
   selectDraft,

@@ -4,12 +4,12 @@ import {
   readStateSchema,
 } from '@calendula/domain/schemas/chat.js';
 import { isAnyOf } from '@reduxjs/toolkit';
+import { chatApi } from '../../api/chatApi';
 import {
-  chatApi,
   fetchMessages,
   MESSAGE_PAGE_SIZE,
   uploadReadSequence,
-} from '../../api/chatApi';
+} from '../../api/chatRequests';
 import {
   appForegrounded,
   appStarted,

@@ -5,6 +5,7 @@ import {
   planReminders,
 } from '@calendula/domain/reminders.js';
 import { isAnyOf } from '@reduxjs/toolkit';
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import { appForegrounded, appStarted } from '../lifecycleActions';
 import {
   courseChanged,
@@ -94,20 +95,18 @@ function applyNotificationAction({ actionId, notification }) {
 }
 
 export function startReminderListeners(startListening) {
-  let lastRescheduling = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
-  // Runs are queued, and each reads the state when it starts. A failed run rejects for its own caller only.
+  // Runs are queued, and each reads the state when it starts.
   function rescheduleReminders({ getState, extra }, { isForced = false } = {}) {
     refreshTimeZone(extra.clock.getNow());
 
-    const applyPlan = () =>
+    return enqueueTask(() =>
       applyReminderPlan(extra, {
         calendar: selectReminderCalendar(getState()),
         isForced,
-      });
-
-    lastRescheduling = lastRescheduling.then(applyPlan, applyPlan);
-    return lastRescheduling;
+      }),
+    );
   }
 
   // With the app closed, the system may end the process as soon as this resolves.

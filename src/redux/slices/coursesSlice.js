@@ -50,7 +50,7 @@ function markChangesSynced(state, { courses, doseEvents }) {
 }
 
 // Only the server resolves conflicts. An unsynced version is kept and sent, and the
-// response to that request holds the winner.
+// response to that request holds the version that the server has kept.
 function applyServerChanges(state, { courses, doseEvents }) {
   const isReplaceable = version => !version || version.isSynced;
 

@@ -1,4 +1,4 @@
-import { uploadReadSequence } from '../../api/chatApi';
+import { uploadReadSequence } from '../../api/chatRequests';
 import {
   selectCanSubmitDraft,
   selectSentMessages,

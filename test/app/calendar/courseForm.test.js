@@ -133,7 +133,7 @@ test('"Add to calendar" creates a course of the product', async () => {
   ]);
 });
 
-test('saving asks for the notification permission, and a refusal shows the banner', async () => {
+test('saving asks for the notification permission, and a denial shows the banner', async () => {
   await renderNewCourseForm(({ services }) =>
     services.notifications.setPromptResult('denied'),
   );

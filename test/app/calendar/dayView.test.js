@@ -206,7 +206,7 @@ test('the denied-permission banner opens the settings and disappears once it is 
   );
 });
 
-test('without the exact-alarm permission it says how to make reminders punctual', async () => {
+test('without the exact-alarm permission it offers to open the alarm settings', async () => {
   await renderCalendar({
     prepareApp: ({ services }) =>
       services.notifications.setExactAlarmStatus('denied'),

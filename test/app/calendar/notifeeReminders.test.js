@@ -113,7 +113,7 @@ test('a start sets the alarms that notifee still lists again', async () => {
   );
 });
 
-test('a change leaves the unaffected alarms alone', async () => {
+test('a change does not reschedule the unaffected alarms', async () => {
   const { app } = await startWithNotifee();
 
   app.dispatch(

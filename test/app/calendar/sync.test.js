@@ -194,7 +194,7 @@ test('a device whose clock is years behind can still edit the course', async () 
   expect(tablet.select(selectDoseText)).toBe('phone');
 });
 
-test('a connected device receives a change without being asked', async () => {
+test('a connected device receives a change through a socket event', async () => {
   const customer = await createCustomerWithCourse();
   const app = await startDevice(customer);
   await app.waitForSocket();

@@ -50,7 +50,7 @@ test('fetches the messages missing before a pushed one', async () => {
   await app.waitForState(selectTexts, ['Ответ 1', 'Ответ 2', 'Ответ 3']);
 });
 
-test('catches up on return to the foreground', async () => {
+test('syncs on return to the foreground', async () => {
   const { app, customer } = await startChatStore(server, {
     services: { socket: createFakeSocket() },
   });
@@ -62,7 +62,7 @@ test('catches up on return to the foreground', async () => {
   await app.waitForState(selectTexts, ['Ответ']);
 });
 
-test('repeats a catch-up that fails with a server error', async () => {
+test('retries a sync that fails with a server error', async () => {
   const { app, customer } = await startChatStore(server);
   app.goOffline();
   await server.createTestReply({ customer, text: 'Ответ' });

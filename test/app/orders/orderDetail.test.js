@@ -28,7 +28,7 @@ test('opens an order from the history, with its pickup code', async () => {
   ).toBeOnTheScreen();
 });
 
-test('shows a status change without a pull', async () => {
+test('shows a status change without a manual refresh', async () => {
   const fixture = await createOrderFixture('placed');
   const app = await renderOrder(server, fixture);
   await app.waitForSocket();

@@ -37,7 +37,7 @@ function waitForNotification({ services }, expected) {
   );
 }
 
-test('a status change updates the orders without a pull', async () => {
+test('a status change updates the orders without a manual refresh', async () => {
   const { app, order } = await startWithOrder();
 
   await server.advanceTestOrder({ order, status: 'ready' });
@@ -95,7 +95,7 @@ test.each([
   },
 );
 
-test('catches up on a change that happened while the socket was down', async () => {
+test('refetches a change that happened while the socket was disconnected', async () => {
   const { app, order } = await startWithOrder();
   app.services.network.setConnected(false, { isReported: false });
   await server.advanceTestOrder({ order, status: 'ready' });
