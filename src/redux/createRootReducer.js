@@ -30,8 +30,8 @@ const STORED_SLICES = {
   recentSearches: { version: 1 },
   courses: { version: 1 },
   chat: { version: 1, blacklist: ['olderMessages', 'syncError'] },
-  publicReads: { version: 1, isChunked: true },
-  pinnedReads: { version: 1, isChunked: true },
+  publicReads: { version: 1 },
+  pinnedReads: { version: 1 },
   recentReads: { version: 1, throttle: RECENT_READS_WRITE_INTERVAL_MS },
 };
 
@@ -57,17 +57,15 @@ const REDUCERS = {
 };
 
 export function createRootReducer(storage, onStorageError) {
-  const storedReducers = Object.entries(STORED_SLICES).map(
-    ([key, { isChunked, ...options }]) => [
+  const storedReducers = Object.entries(STORED_SLICES).map(([key, options]) => [
+    key,
+    persistSlice(REDUCERS[key], {
+      ...options,
       key,
-      persistSlice(REDUCERS[key], {
-        ...options,
-        key,
-        storage: isChunked ? createChunkedStorage(storage) : storage,
-        writeFailHandler: onStorageError,
-      }),
-    ],
-  );
+      storage: createChunkedStorage(storage),
+      writeFailHandler: onStorageError,
+    }),
+  ]);
 
   return combineReducers({
     ...REDUCERS,

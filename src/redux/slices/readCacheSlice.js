@@ -1,8 +1,7 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query/react';
 
-// Android cannot read an AsyncStorage value over 2 MB. The limits count JSON
-// characters: a Cyrillic letter or an escaped quote is stored as two bytes.
+// The limits count JSON characters.
 const MAX_RECENT_ENTRIES_LENGTH = 400_000;
 const MAX_RECENT_ENTRY_LENGTH = MAX_RECENT_ENTRIES_LENGTH / 2;
 

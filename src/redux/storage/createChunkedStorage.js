@@ -3,6 +3,7 @@ import { createTaskQueue } from '../../utils/createTaskQueue';
 // At most 900 KB in UTF-8. Android cannot read an AsyncStorage value over 2 MB.
 const MAX_CHUNK_LENGTH = 300_000;
 const MAX_SINGLE_UNIT_CODE_POINT = 0xffff;
+const SLOTS = ['chunks-a', 'chunks-b'];
 
 function splitIntoChunks(text) {
   const chunks = [];
@@ -18,43 +19,62 @@ function splitIntoChunks(text) {
   return chunks;
 }
 
-function getChunkKey(key, index) {
-  return `${key}:${index}`;
+function getChunkKey(key, slot, index) {
+  return `${key}:${slot}:${index}`;
 }
 
-/** Stores a value of any length: `key` holds the chunk count, and `key:index` each chunk. */
+/**
+ * Stores a value of any length. A long one is written in chunks to the unused one of two slots,
+ * and only then does `key` name that slot, so an interrupted write keeps the previous value.
+ */
 export function createChunkedStorage(storage) {
   const enqueueTask = createTaskQueue();
 
-  async function listChunkKeys(key) {
-    const length = Number(await storage.getItem(key));
+  async function readChunks(key, slot, index = 0) {
+    const chunk = await storage.getItem(getChunkKey(key, slot, index));
 
-    return Array.from({ length }, (_, index) => getChunkKey(key, index));
+    return chunk === null
+      ? []
+      : [chunk, ...(await readChunks(key, slot, index + 1))];
+  }
+
+  // In descending order, so that an interruption leaves no chunk after a gap.
+  async function removeChunks(key, slot) {
+    const { length } = await readChunks(key, slot);
+
+    for (let index = length - 1; index >= 0; index -= 1) {
+      await storage.removeItem(getChunkKey(key, slot, index));
+    }
+  }
+
+  /** Resolves with the slot that holds the chunks. */
+  async function writeChunks(key, value) {
+    const storedValue = await storage.getItem(key);
+    const slot = SLOTS.find(name => name !== storedValue);
+
+    await removeChunks(key, slot);
+    for (const [index, chunk] of splitIntoChunks(value).entries()) {
+      await storage.setItem(getChunkKey(key, slot, index), chunk);
+    }
+
+    return slot;
   }
 
   async function readValue(key) {
-    const chunkKeys = await listChunkKeys(key);
-    const chunks = await Promise.all(
-      chunkKeys.map(chunkKey => storage.getItem(chunkKey)),
-    );
+    const storedValue = await storage.getItem(key);
 
-    return chunks.length > 0 && !chunks.includes(null) ? chunks.join('') : null;
+    return SLOTS.includes(storedValue)
+      ? (await readChunks(key, storedValue)).join('')
+      : storedValue;
   }
 
-  // An interrupted write leaves a chunk absent, so it never reads as a mix of two values.
   async function writeValue(key, value) {
-    const chunks = splitIntoChunks(value);
-    const previousKeys = await listChunkKeys(key);
+    const storedValue =
+      value.length > MAX_CHUNK_LENGTH ? await writeChunks(key, value) : value;
+    await storage.setItem(key, storedValue);
 
-    await Promise.all(
-      previousKeys.map(chunkKey => storage.removeItem(chunkKey)),
-    );
-    await storage.setItem(key, String(chunks.length));
-    await Promise.all(
-      chunks.map((chunk, index) =>
-        storage.setItem(getChunkKey(key, index), chunk),
-      ),
-    );
+    const unusedSlots = SLOTS.filter(slot => slot !== storedValue);
+    await Promise.all(unusedSlots.map(slot => removeChunks(key, slot)));
   }
 
   return {

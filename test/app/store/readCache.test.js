@@ -220,6 +220,7 @@ test('writes a throttled response when the app goes to the background', async ()
   await loadTexts(app, [1], 'Нурофен');
 
   app.services.appState.setActive(false);
+  await new Promise(setImmediate);
 
   expect(
     await app.services.keyValueStorage.getItem('persist:recentReads'),

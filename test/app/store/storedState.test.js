@@ -1,3 +1,4 @@
+import { addDays } from '@calendula/domain/moscowTime.js';
 import Toast from 'react-native-toast-message';
 import {
   createFakeKeyValueStorage,
@@ -8,6 +9,10 @@ import {
   selectCartLineCount,
   selectCartLines,
 } from '../../../src/redux/slices/cartSlice';
+import {
+  doseStatesChanged,
+  selectUnsyncedChanges,
+} from '../../../src/redux/slices/coursesSlice';
 import { selectIsSignedIn } from '../../../src/redux/slices/sessionSlice';
 import { signOut } from '../../../src/redux/thunks/sessionThunks';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -72,6 +77,27 @@ test('discards a slice whose stored version has no migration', async () => {
   );
 
   expect(app.select(selectCartLines)).toEqual([]);
+});
+
+test('restores a dose history that is longer than one stored value', async () => {
+  const app = await startStore({ server });
+  const doseEvents = Array.from({ length: 6000 }, (_, index) => ({
+    courseId: `course-number-${index % 10}`,
+    scheduledAt: `${addDays('2016-01-01', Math.floor(index / 10))}T09:00`,
+    state: 'taken',
+    updatedAt: '2027-01-14T11:20:00.000Z',
+  }));
+  app.dispatch(doseStatesChanged(doseEvents));
+
+  const restartedApp = await app.restart();
+
+  const lengths = Object.values(app.services.keyValueStorage.getEntries()).map(
+    value => value.length,
+  );
+  expect(Math.max(...lengths)).toBe(300_000);
+  expect(restartedApp.select(selectUnsyncedChanges).doseEvents).toHaveLength(
+    6000,
+  );
 });
 
 test('recovers a corrupt session from the tokens', async () => {
