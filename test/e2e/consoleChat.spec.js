@@ -240,6 +240,26 @@ test('opens at the latest message and loads earlier ones on request', async ({
   await expect(page.getByText(/^Ответ \d+$/)).toHaveCount(55);
 });
 
+test('loads earlier messages that were requested during a refetch', async ({
+  server,
+  customer,
+  openConversation,
+}) => {
+  await createTestReplies(server, { customer, count: 55 });
+  const page = await openConversation();
+  const heldRoutes = [];
+  await page.route(/\/messages\?/, route => heldRoutes.push(route), {
+    times: 1,
+  });
+  await createTestMessage(server, { customer });
+  await expect.poll(() => heldRoutes.length).toBe(1);
+
+  await clickButton(page, 'Показать более ранние');
+  await heldRoutes[0].continue();
+
+  await expect(page.getByText(/^Ответ \d+$/)).toHaveCount(55);
+});
+
 test('removes the open conversation when its account is deleted', async ({
   server,
   customer,

@@ -30,7 +30,7 @@ test("sets one pharmacy's hours with a break", async ({
   await clickButton(page, 'Сохранить');
 
   await expect(page.getByRole('row', { name: pharmacy.code })).toContainText(
-    /8 марта 2027.*10:00–18:00, 19:00–21:00/,
+    /8\sмарта\s2027.*10:00–18:00, 19:00–21:00/,
   );
 });
 
