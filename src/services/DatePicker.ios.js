@@ -90,6 +90,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  actions: { flexDirection: 'row', gap: spacing.sm, padding: spacing.lg },
+  actions: {
+    flexDirection: 'row',
+    alignSelf: 'stretch',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
   action: { flex: 1 },
 });
