@@ -59,6 +59,20 @@ test('focuses a percentage over 100 and explains the limit', async ({
   );
 });
 
+test('rejects a minimum that is not an amount', async ({
+  openAdminConsole,
+}) => {
+  const page = await openAdminConsole('/coupons');
+
+  await fillNewCoupon(page, 'ЛЕТО');
+  await page.getByLabel('Минимальная сумма').fill('5 тыс');
+  await clickButton(page, 'Сохранить');
+
+  await expect(
+    page.getByLabel('Минимальная сумма'),
+  ).toHaveAccessibleDescription('Проверьте сумму');
+});
+
 test('keeps the form when the code is taken', async ({
   server,
   openAdminConsole,

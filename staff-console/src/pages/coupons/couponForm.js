@@ -37,7 +37,9 @@ function toCouponInput(values) {
       values.discountType === 'percent'
         ? Number(values.value)
         : parseRubleInput(values.value),
-    minTotalKopecks: parseRubleInput(values.minTotalKopecks.trim() || '0'),
+    // NaN fails validation, whereas null would mean no minimum.
+    minTotalKopecks:
+      parseRubleInput(values.minTotalKopecks.trim() || '0') ?? NaN,
     cardBarcode: parseCardBarcodeInput(values.cardBarcode),
   };
 }

@@ -8,13 +8,14 @@ import QueueSection from './QueueSection';
 
 export default function OrderQueue({ pharmacyId }) {
   const { t } = useTranslation();
+  const filters = { pharmacyId, sort: 'oldest' };
 
   // A list per status: in one list, two days of uncollected orders would precede each new one.
   const queriesByStatus = {
-    placed: useGetOrdersInfiniteQuery({ pharmacyId, status: 'placed' }),
-    assembling: useGetOrdersInfiniteQuery({ pharmacyId, status: 'assembling' }),
-    courier: useGetOrdersInfiniteQuery({ pharmacyId, status: 'courier' }),
-    ready: useGetOrdersInfiniteQuery({ pharmacyId, status: 'ready' }),
+    placed: useGetOrdersInfiniteQuery({ ...filters, status: 'placed' }),
+    assembling: useGetOrdersInfiniteQuery({ ...filters, status: 'assembling' }),
+    courier: useGetOrdersInfiniteQuery({ ...filters, status: 'courier' }),
+    ready: useGetOrdersInfiniteQuery({ ...filters, status: 'ready' }),
   };
   const queries = Object.values(queriesByStatus);
   const unloadedQuery = queries.find(query => !query.currentData);
