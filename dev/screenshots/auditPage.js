@@ -68,13 +68,18 @@ export function auditPage() {
   }
 
   function checkWordBreaks(textNode) {
+    // Lines past numberOfLines are laid out below the element, but not drawn.
+    const { bottom } = textNode.parentElement.getBoundingClientRect();
+
     return [...textNode.data.matchAll(WORD_PATTERN)].flatMap(
       ({ 0: word, index }) => {
         const range = document.createRange();
         range.setStart(textNode, index);
         range.setEnd(textNode, index + word.length);
         const lineTops = new Set(
-          [...range.getClientRects()].map(rectangle => rectangle.top),
+          [...range.getClientRects()]
+            .filter(({ top, height }) => top + height / 2 < bottom)
+            .map(rectangle => rectangle.top),
         );
 
         return lineTops.size > 1

@@ -3,7 +3,7 @@ import { getSuccessBody } from '../createApiClient.js';
 /** The sample product with a seven-digit price. The screenshots' database renames it to LONG_NAME. */
 export const LONG_NAME_PRODUCT = 'Спинраза';
 export const LONG_NAME =
-  'Спинраза (нусинерсен, 2′-О-метоксиэтилфосфоротиоатолигонуклеотид), раствор для интратекального введения без консервантов, в комплекте с принадлежностями для люмбальной пункции';
+  'Спинраза (нусинерсен, 2′-О-метоксиэтилфосфоротиоатолигонуклеотид), раствор для интратекального введения без консервантов, в комплекте с принадлежностями для люмбальной пункции: иглой спинальной стерильной, шприцем трёхкомпонентным, салфетками антисептическими и пластырной повязкой';
 
 /** An account with no name, phone or history. */
 export const NEW_CUSTOMER = { email: 'new@example.com' };

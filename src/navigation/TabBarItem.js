@@ -37,8 +37,11 @@ export default function TabBarItem({ label, icon, isSelected, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  // Equal widths, except for a label that needs more.
   item: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '17%',
     alignItems: 'center',
     gap: spacing.xxs,
     paddingTop: 10,

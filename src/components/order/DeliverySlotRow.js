@@ -75,5 +75,5 @@ export default function DeliverySlotRow({ slots }) {
 }
 
 const styles = StyleSheet.create({
-  slot: { flexGrow: 1, width: '40%', maxWidth: '49%' },
+  slot: { minWidth: '48.5%' },
 });

@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
+    justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
   unitPrice: { flexGrow: 1 },

@@ -5,6 +5,7 @@ import Button from '../../components/view/Button';
 import Screen from '../../components/view/Screen';
 import ScreenHeader from '../../components/view/ScreenHeader';
 import StickyFooter from '../../components/view/StickyFooter';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import useNow from '../../hooks/useNow';
 import { selectCalendar } from '../../redux/slices/coursesSlice';
 import CalendarContent from './CalendarContent';
@@ -14,6 +15,7 @@ import WeekStrip from './WeekStrip';
 /** Without the `date` parameter it shows today, also after midnight and when a reminder opens it. */
 export default function CalendarScreen({ navigation, route }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const calendar = useSelector(selectCalendar);
   const now = useNow();
 
@@ -34,7 +36,9 @@ export default function CalendarScreen({ navigation, route }) {
     <Screen
       offlineMessage={t('calendar.offline')}
       header={
-        <ScreenHeader title={t('calendar.title')}>
+        <ScreenHeader
+          title={t(isNarrow ? 'home.shortcuts.calendar' : 'calendar.title')}
+        >
           {hasCourses && <WeekStrip view={view} onSelect={handleSelect} />}
         </ScreenHeader>
       }

@@ -37,10 +37,14 @@ export default function AnalogueSheet({
           key={analogue.id}
           leading={<ProductImage product={analogue} size={48} />}
           title={analogue.name}
-          subtitle={t('cart.analogues.details', {
-            details: formatProductDetails(analogue),
-            qty: analogue.availableQty,
-          })}
+          subtitle={
+            <AppText variant="caption" color="textSecondary">
+              {t('cart.analogues.details', {
+                details: formatProductDetails(analogue),
+                qty: analogue.availableQty,
+              })}
+            </AppText>
+          }
           trailing={
             <AppText weight="bold">
               {formatKopecks(analogue.finalPriceKopecks)}

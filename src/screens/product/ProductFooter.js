@@ -8,7 +8,7 @@ import Button from '../../components/view/Button';
 import StickyFooter from '../../components/view/StickyFooter';
 import useCartQty from '../../hooks/useCartQty';
 import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
-import { spacing } from '../../styles/layout';
+import { sizes, spacing } from '../../styles/layout';
 
 export default function ProductFooter({ product }) {
   const { t } = useTranslation();
@@ -38,6 +38,7 @@ export default function ProductFooter({ product }) {
             label={t(isNarrow ? 'product.inCartStacked' : 'product.inCart', {
               total: formatKopecks(product.finalPriceKopecks * qty),
             })}
+            size={isNarrow ? 'small' : 'large'}
             style={styles.cartButton}
             onPress={() =>
               navigation.navigate('Cart', undefined, { pop: true })
@@ -52,5 +53,9 @@ export default function ProductFooter({ product }) {
 const styles = StyleSheet.create({
   footer: { paddingTop: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
-  cartButton: { flex: 1, paddingHorizontal: spacing.xs },
+  cartButton: {
+    flex: 1,
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.xs,
+  },
 });

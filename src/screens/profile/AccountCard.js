@@ -8,6 +8,7 @@ import Button from '../../components/view/Button';
 import Card from '../../components/view/Card';
 import Icon from '../../components/view/Icon';
 import IconTile from '../../components/view/IconTile';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/layout';
 
@@ -15,6 +16,7 @@ import { spacing } from '../../styles/layout';
 export default function AccountCard({ user }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
 
   if (!user) {
     return (
@@ -37,7 +39,7 @@ export default function AccountCard({ user }) {
       style={[styles.card, styles.row]}
       onPress={() => navigation.navigate('ProfileForm')}
     >
-      <IconTile isRound icon="account-outline" size={52} />
+      {!isNarrow && <IconTile isRound icon="account-outline" size={52} />}
       <View style={styles.texts}>
         <AppText variant="title">
           {user.name ?? t('checkout.addContact')}

@@ -38,7 +38,7 @@ test('clears a wrong code and says how many attempts remain', async () => {
 
 test('offers to resend the code after 60 seconds', async () => {
   const app = await requestCode('resend@example.com');
-  await screen.findByText(/можно через/);
+  await screen.findByText(/Повторная отправка через/);
 
   await act(() => app.services.clock.advanceTime(60_000));
 
