@@ -1,6 +1,6 @@
-import { IS_IN_STOCK_ANYWHERE, IS_IN_STOCK_AT_PHARMACY } from './productSql.js';
+import { buildCursorCondition, buildSegmentScan } from './segmentSql.js';
 
-// A product's rank is the sum of its match rank and its stock rank. The lowest comes first.
+// A stock rank adds 0 to 20, so stock outweighs only the differences between 100, 101 and 102.
 const MATCH_RANKS = {
   exactName: 0,
   namePrefix: 100,
@@ -10,143 +10,122 @@ const MATCH_RANKS = {
   someInIngredient: 300,
   details: 400,
 };
-const STOCK_RANKS = { atPharmacy: 0, elsewhere: 10, nowhere: 20 };
 
-const RANKED_QUERY_NAMES = [
+// The match ranks that `textQueries` defines by a tsquery of the same name.
+const TSQUERY_RANK_NAMES = [
   'wholeWordsInName',
   'allInName',
   'someInName',
   'someInIngredient',
 ];
-// Fewer matches are quicker to rank and sort than to pick out of the name index.
+
+// Fewer matches are faster to rank and sort than to read from the name index.
 const MIN_NAME_INDEX_MATCH_COUNT = 100;
 
-function buildSegmentValues(matchRanks, { pharmacyId }) {
-  const rows = Object.values(STOCK_RANKS)
-    .filter(stockRank => pharmacyId || stockRank !== STOCK_RANKS.atPharmacy)
-    .flatMap(stockRank =>
-      matchRanks.map(matchRank => [
-        matchRank + stockRank,
-        matchRank,
-        stockRank,
-      ]),
-    )
-    .sort(([firstRank], [secondRank]) => firstRank - secondRank);
+const IS_EXACT_NAME_SEGMENT = `segment.match_rank = ${MATCH_RANKS.exactName}`;
+const IS_NAME_INDEX_SEGMENT = `(
+  segment.match_rank <= ${MATCH_RANKS.namePrefix}
+  AND (SELECT match_count FROM total) >= ${MIN_NAME_INDEX_MATCH_COUNT}
+)`;
 
-  return `VALUES ${rows.map(row => `(${row})`)}`;
+/** Returns the placeholders of the exact name key, and of the range of keys that have the query's prefix. */
+function addNameKeyParameters({ parameters, textQueries }) {
+  return {
+    exactKey: parameters.add(textQueries.exactKey, 'text'),
+    minPrefixKey: parameters.add(textQueries.prefixKey, 'text'),
+    maxPrefixKey: parameters.add(`${textQueries.prefixKey}\uFFFF`, 'text'),
+  };
 }
 
-function buildCursorCondition({ after, nameColumn }) {
-  return `(${nameColumn}, id) > (
-    CASE WHEN segment.rank = ${after.sortValue} THEN ${after.name} ELSE '' END,
-    CASE WHEN segment.rank = ${after.sortValue} THEN ${after.id} ELSE 0 END
-  )`;
+/** Selects every match with its match rank, through the GIN index. */
+function buildRankedMatches(
+  { parameters, textQueries, scanCondition },
+  { exactKey, minPrefixKey, maxPrefixKey },
+) {
+  const tsqueryBranches = TSQUERY_RANK_NAMES.map(
+    rankName =>
+      `WHEN search_vector @@ ${parameters.add(textQueries[rankName], 'tsquery')} THEN ${MATCH_RANKS[rankName]}`,
+  );
+
+  return `
+    SELECT id,
+      CASE
+        WHEN name_key = ${exactKey} THEN ${MATCH_RANKS.exactName}
+        WHEN name_key BETWEEN ${minPrefixKey} AND ${maxPrefixKey} THEN ${MATCH_RANKS.namePrefix}
+        ${tsqueryBranches.join(' ')}
+        ELSE ${MATCH_RANKS.details}
+      END AS match_rank,
+      name_key
+    FROM products
+    WHERE ${scanCondition}`;
+}
+
+/** Selects by name alone, so the filters and the other words remain to be tested. */
+function buildNameIndexCandidates(
+  cursorCondition,
+  { exactKey, minPrefixKey, maxPrefixKey },
+) {
+  // IS TRUE keeps the cursor out of the index scan, which must start at the name key.
+  return `
+    SELECT id, name_key
+    FROM products
+    WHERE ${IS_NAME_INDEX_SEGMENT} AND active
+      AND name_key >= CASE WHEN ${IS_EXACT_NAME_SEGMENT} THEN ${exactKey} ELSE ${minPrefixKey} END
+      AND name_key <= CASE WHEN ${IS_EXACT_NAME_SEGMENT} THEN ${exactKey} ELSE ${maxPrefixKey} END
+      AND (${IS_EXACT_NAME_SEGMENT} OR name_key <> ${exactKey})
+      AND (${cursorCondition}) IS TRUE
+    ORDER BY name_key, id`;
+}
+
+function buildRankedCandidates(cursorCondition) {
+  // Unlike AND, CASE guarantees that a name index segment does not evaluate `matches`.
+  return `
+    SELECT id, name_key
+    FROM matches
+    WHERE CASE WHEN NOT ${IS_NAME_INDEX_SEGMENT} THEN segment.match_rank IN (SELECT match_rank FROM matches) END
+      AND match_rank = segment.match_rank
+      AND ${cursorCondition}
+    ORDER BY name_key, id`;
 }
 
 /**
- * Reads one segment (the products of one rank) after another until the page is full, so stock
- * is looked up for few of the matches. `candidates` lists a match rank's products in name order.
- * LATERAL keeps the order of the segments, and OFFSET 0 keeps each condition at its own level.
+ * Each segment reads one branch of the UNION ALL. With many matches, the name index usually fills
+ * the page, and PostgreSQL never evaluates `matches`.
  */
-function buildSegmentScan(
-  { pricing, after, rowLimit },
-  { matchRanks, candidates, finalCondition = 'true' },
-) {
+function buildSearchPage(pageContext) {
+  const nameKeys = addNameKeyParameters(pageContext);
+  const cursorCondition = buildCursorCondition(pageContext);
+
+  const segmentScan = buildSegmentScan(pageContext, {
+    matchRanks: Object.values(MATCH_RANKS),
+    candidateQuery: `
+      (${buildNameIndexCandidates(cursorCondition, nameKeys)})
+      UNION ALL
+      (${buildRankedCandidates(cursorCondition)})`,
+    finalCondition: `
+      NOT ${IS_NAME_INDEX_SEGMENT}
+      OR (SELECT true FROM products WHERE id = candidate.id AND ${pageContext.rowCondition})`,
+  });
+
   return `
-    SELECT segment.rank AS sort_value, found.id, found.name
-    FROM (${buildSegmentValues(matchRanks, pricing)}) AS segment (rank, match_rank, stock_rank),
-    LATERAL (
-      SELECT id, name
-      FROM (
-        SELECT id, name
-        FROM (${candidates} OFFSET 0) AS products (id, name)
-        WHERE segment.stock_rank = CASE
-          WHEN ${IS_IN_STOCK_AT_PHARMACY} THEN ${STOCK_RANKS.atPharmacy}
-          WHEN segment.stock_rank = ${STOCK_RANKS.atPharmacy} THEN NULL
-          WHEN ${IS_IN_STOCK_ANYWHERE} THEN ${STOCK_RANKS.elsewhere}
-          ELSE ${STOCK_RANKS.nowhere}
-        END
-        OFFSET 0
-      ) AS candidate
-      WHERE ${finalCondition}
-      LIMIT ${rowLimit}
-    ) AS found
-    WHERE segment.rank >= (SELECT ${after.sortValue})
-    LIMIT least(${rowLimit}, (SELECT match_count FROM total))`;
+    WITH matches AS MATERIALIZED (${buildRankedMatches(pageContext, nameKeys)})
+    ${segmentScan}`;
 }
 
-function buildBrowsingPage(statement) {
-  return buildSegmentScan(statement, {
+/** Without search text, all products share one match rank, and stock alone orders the segments. */
+function buildBrowsingPage(pageContext) {
+  return buildSegmentScan(pageContext, {
     matchRanks: [0],
-    candidates: `
+    candidateQuery: `
       SELECT id, sort_name
       FROM products
-      WHERE ${statement.scanCondition} AND ${buildCursorCondition(statement)}
+      WHERE ${pageContext.scanCondition} AND ${buildCursorCondition(pageContext)}
       ORDER BY sort_name, id`,
   });
 }
 
-/** With many matches, the name index usually fills the page, and `matches` is never computed. */
-function buildSearchPage(statement) {
-  const { parameters, textQueries, scanCondition, rowCondition } = statement;
-  const exactKey = parameters.add(textQueries.exactKey, 'text');
-  const prefixKey = parameters.add(textQueries.prefixKey, 'text');
-  const lastPrefixKey = parameters.add(
-    `${textQueries.prefixKey}\uFFFF`,
-    'text',
-  );
-
-  const queryBranches = RANKED_QUERY_NAMES.map(
-    name =>
-      `WHEN search_vector @@ ${parameters.add(textQueries[name], 'tsquery')} THEN ${MATCH_RANKS[name]}`,
-  );
-  // The name index yields candidates by name alone, so `finalCondition` tests the rest.
-  const isExact = `segment.match_rank = ${MATCH_RANKS.exactName}`;
-  const isNameIndexUsed = `(
-    segment.match_rank <= ${MATCH_RANKS.namePrefix}
-    AND (SELECT match_count FROM total) >= ${MIN_NAME_INDEX_MATCH_COUNT}
-  )`;
-
-  const segmentScan = buildSegmentScan(statement, {
-    matchRanks: Object.values(MATCH_RANKS),
-    candidates: `(
-      SELECT id, name_key
-      FROM products
-      WHERE ${isNameIndexUsed} AND active
-        AND name_key >= CASE WHEN ${isExact} THEN ${exactKey} ELSE ${prefixKey} END
-        AND name_key <= CASE WHEN ${isExact} THEN ${exactKey} ELSE ${lastPrefixKey} END
-        AND (${isExact} OR name_key <> ${exactKey})
-        AND (${buildCursorCondition(statement)}) IS TRUE
-      ORDER BY name_key, id
-    ) UNION ALL (
-      SELECT id, name_key
-      FROM matches
-      WHERE CASE WHEN NOT ${isNameIndexUsed} THEN segment.match_rank IN (SELECT match_rank FROM matches) END
-        AND match_rank = segment.match_rank
-        AND ${buildCursorCondition(statement)}
-      ORDER BY name_key, id
-    )`,
-    finalCondition: `NOT ${isNameIndexUsed} OR (SELECT true FROM products WHERE id = candidate.id AND ${rowCondition})`,
-  });
-
-  return `
-    WITH matches AS MATERIALIZED (
-      SELECT id,
-        CASE
-          WHEN name_key = ${exactKey} THEN ${MATCH_RANKS.exactName}
-          WHEN name_key BETWEEN ${prefixKey} AND ${lastPrefixKey} THEN ${MATCH_RANKS.namePrefix}
-          ${queryBranches.join(' ')}
-          ELSE ${MATCH_RANKS.details}
-        END AS match_rank,
-        name_key
-      FROM products
-      WHERE ${scanCondition}
-    )
-    ${segmentScan}`;
-}
-
-export function buildRelevancePage(statement) {
-  return statement.textQueries
-    ? buildSearchPage(statement)
-    : buildBrowsingPage(statement);
+export function buildRelevancePage(pageContext) {
+  return pageContext.textQueries
+    ? buildSearchPage(pageContext)
+    : buildBrowsingPage(pageContext);
 }

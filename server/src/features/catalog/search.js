@@ -49,7 +49,7 @@ async function searchText(client, query, request) {
   };
 }
 
-async function findResult(client, query, request) {
+async function readQueryPage(client, query, request) {
   if (query === '') {
     return readProductPage(client, request);
   }
@@ -85,7 +85,7 @@ export async function searchProducts(client, listQuery, pricing) {
     totalCount,
     correctedQuery = null,
     ignoredWords = [],
-  } = await findResult(client, query, {
+  } = await readQueryPage(client, query, {
     filters: { ...filters, categoryIds },
     sort,
     cursor,

@@ -39,11 +39,11 @@ async function loadReplacements(client, typedPhrases) {
       }))
       .filter(({ cost }) => cost !== null);
 
-    return selectCheapest(replacements, MAX_REPLACEMENT_COUNT);
+    return selectLowestCostCandidates(replacements, MAX_REPLACEMENT_COUNT);
   };
 }
 
-function selectCheapest(candidates, count) {
+function selectLowestCostCandidates(candidates, count) {
   return candidates
     .toSorted((first, second) => first.cost - second.cost)
     .slice(0, count);
@@ -57,7 +57,7 @@ function appendReplacements(candidates, replacements) {
     })),
   );
 
-  return selectCheapest(combinations, MAX_CANDIDATE_COUNT);
+  return selectLowestCostCandidates(combinations, MAX_CANDIDATE_COUNT);
 }
 
 /**
@@ -88,7 +88,7 @@ export async function listRespellings(client, readings) {
     ...wholePhrases.flatMap(listReplacements),
   ];
 
-  return selectCheapest(candidates, MAX_CANDIDATE_COUNT).map(
+  return selectLowestCostCandidates(candidates, MAX_CANDIDATE_COUNT).map(
     ({ words }) => words,
   );
 }
