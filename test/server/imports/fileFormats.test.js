@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { truncate } from 'node:fs/promises';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { runImport } from '../../../server/src/imports/runImport.js';
 import {
@@ -17,6 +17,7 @@ const { server, importFile, writeImportFile, selectValues } =
 const HEADER = 'sku;name;price;rx';
 const LINES = [HEADER, '1;Йод;"1 234,50";да'];
 const SHEET = [HEADER.split(';'), [1, 'Йод', 1234.5000000000002, true]];
+const SHEET_PART_NAME = 'xl/worksheets/sheet1.xml';
 const OVERSIZED_BYTE_COUNT = 21 * 2 ** 20;
 
 function encodeLines(encoding, options) {
@@ -36,7 +37,21 @@ async function editWorkbook(editParts) {
   return zipSync(editParts(parts), { level: 1 });
 }
 
+/** Returns a workbook whose optional `form` cell, E2, is `cellXml`. */
+function createWorkbookWithCell(cellXml) {
+  return editWorkbook(parts => ({
+    ...parts,
+    [SHEET_PART_NAME]: strToU8(
+      strFromU8(parts[SHEET_PART_NAME])
+        .replace('</row>', '<c r="E1" t="str"><v>form</v></c></row>')
+        .replace('</row></sheetData>', `${cellXml}</row></sheetData>`),
+    ),
+  }));
+}
+
 const READABLE_FILES = {
+  'an XLSX formula whose result is an empty string': () =>
+    createWorkbookWithCell('<c r="E2" t="str"><f>""</f><v></v></c>'),
   'UTF-8': () => encodeLines('utf8'),
   'UTF-8 with a byte order mark': () => encodeLines('utf8', { addBOM: true }),
   'Windows-1251': () => encodeLines('win1251'),
@@ -92,6 +107,14 @@ const REJECTED_FILES = {
         Лист1: [SHEET[0], [1, 'Йод', new Date('2027-05-12'), true]],
       }),
     /row 2, column "price".*into a date/,
+  ],
+  'an XLSX formula that failed': [
+    () => createWorkbookWithCell('<c r="E2" t="e"><f>NA()</f><v>#N/A</v></c>'),
+    /row 2, column "form", value "#N\/A": is an Excel error/,
+  ],
+  'an XLSX formula that was never calculated': [
+    () => createWorkbookWithCell('<c r="E2"><f>B2</f><v/></c>'),
+    /row 2, column "form", value "#UNCALCULATED!"/,
   ],
   'text in CP866': [
     () => iconv.encode(joinLines([HEADER, '1;Анальгин;10;0']), 'cp866'),
@@ -205,7 +228,7 @@ test('rejects a gzip file that expands past the size limit', async () => {
 test('rejects a workbook that expands past the size limit', async () => {
   const content = await editWorkbook(parts => ({
     ...parts,
-    'xl/worksheets/sheet1.xml': new Uint8Array(OVERSIZED_BYTE_COUNT),
+    [SHEET_PART_NAME]: new Uint8Array(OVERSIZED_BYTE_COUNT),
   }));
 
   await assert.rejects(

@@ -9,11 +9,30 @@ import { MAX_HEADER_ROW_NUMBER } from './header.js';
 const MAX_WORKBOOK_MEGABYTES = 300;
 const BATCH_ROW_COUNT = 5000;
 
+const ERROR_CELL_PATTERN = /(<(?:\w+:)?c [^<>]*?)\bt="e"/g;
+// A formula without a stored result. Under the type `str`, an empty result is an empty string.
+const UNCALCULATED_CELL_PATTERN =
+  /<c (?![^<>]*\bt="str")(r="\w+")[^<>]*><f>[^<]*<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/g;
+
 // Eight decimals keep a coordinate's precision and drop a formula's floating-point error.
 const numberFormat = new Intl.NumberFormat('en-US', {
   useGrouping: false,
   maximumFractionDigits: 8,
 });
+
+/** Retypes failed and uncalculated formulas as error text; read-excel-file would read them as empty cells. */
+function exposeFormulaErrors(sheetBytes) {
+  // Latin-1 preserves every byte, and takes half the memory of a string with Cyrillic letters.
+  const xml = Buffer.from(sheetBytes)
+    .toString('latin1')
+    .replace(ERROR_CELL_PATTERN, '$1t="str"')
+    .replace(
+      UNCALCULATED_CELL_PATTERN,
+      '<c $1 t="str"><v>#UNCALCULATED!</v></c>',
+    );
+
+  return Buffer.from(xml, 'latin1');
+}
 
 /** Returns the workbook with its XML parts alone, each checked against the size limit before it is unpacked. */
 function repackWorkbook(file, bytes) {
@@ -26,6 +45,12 @@ function repackWorkbook(file, bytes) {
       return isXml;
     },
   });
+
+  for (const name of Object.keys(parts)) {
+    if (name.startsWith('xl/worksheets/')) {
+      parts[name] = exposeFormulaErrors(parts[name]);
+    }
+  }
 
   // 1C capitalizes the name of this part, but refers to it in lower case.
   if (parts['xl/SharedStrings.xml']) {
