@@ -1,7 +1,8 @@
 import { transliterateText } from './alphabets.js';
 import { MAX_KEY_LENGTH } from './words.js';
 
-const MASK_LETTERS = [...'абвгдежзийклмнопрстуфхцчшщъыьэюя'];
+const CYRILLIC_LETTERS = [...'абвгдежзийклмнопрстуфхцчшщъыьэюя'];
+const ASCII_LETTERS = 'ABCDEFabcdefghijklmnopqrstuvwxyz';
 
 /** Returns a key that ignores spaces, doubled consonants and vowels that sound alike. */
 export function createPhoneticKey(phrase) {
@@ -16,5 +17,13 @@ export function createPhoneticKey(phrase) {
 
 /** Returns 32 binary digits that say which letters `key` contains. */
 export function createLetterMask(key) {
-  return MASK_LETTERS.map(letter => Number(key.includes(letter))).join('');
+  return CYRILLIC_LETTERS.map(letter => Number(key.includes(letter))).join('');
+}
+
+/** Returns `key` with one ASCII character per letter, since a SQL_ASCII database measures text in bytes. */
+export function encodePhoneticKey(key) {
+  return key.replace(
+    /[^\d.%]/g,
+    letter => ASCII_LETTERS[CYRILLIC_LETTERS.indexOf(letter)] ?? '?',
+  );
 }

@@ -4,6 +4,7 @@ import {
   switchKeyboardLayout,
   transliterateText,
 } from '@calendula/domain/search/alphabets.js';
+import { encodePhoneticKey } from '@calendula/domain/search/phoneticKeys.js';
 import { calculateCorrectionCost } from '@calendula/domain/search/spelling.js';
 import { splitWords } from '@calendula/domain/search/words.js';
 import fc from 'fast-check';
@@ -86,4 +87,13 @@ test('a vowel that sounds alike costs less than another letter', () => {
   );
 
   assert.deepEqual(costs, [1, 1.5]);
+});
+
+test('encodes a phonetic key in one byte per character', () => {
+  assertProperty(
+    fc.string({ unit: fc.oneof(russianLetter, fc.constantFrom('7', 'β')) }),
+    key => {
+      assert.equal(Buffer.byteLength(encodePhoneticKey(key)), key.length);
+    },
+  );
 });

@@ -89,6 +89,11 @@ export async function runInTransaction(pool, operation) {
   }
 }
 
+/** Lets an import's sorts and hashes stay in memory until its transaction ends. */
+export async function raiseWorkMemory(client) {
+  await client.query("SET LOCAL work_mem = '64MB'");
+}
+
 // SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, timeout), and socket errors.
 const UNAVAILABLE_CODE_PATTERN =
   /^(08|53|57|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;

@@ -1,6 +1,7 @@
 import {
   createLetterMask,
   createPhoneticKey,
+  encodePhoneticKey,
 } from '@calendula/domain/search/phoneticKeys.js';
 import {
   getMaxEditCount,
@@ -71,7 +72,7 @@ export function listSimilarPhrases(client, typedPhrases) {
          SELECT phrase, is_name, product_count
          FROM search_vocabulary
          WHERE length(key) >= ${MIN_COMPLETION_LENGTH}
-           AND phonetic_key > key AND phonetic_key < key || chr(65535)
+           AND phonetic_key > key AND phonetic_key < key || chr(127)
          ORDER BY product_count DESC, phrase
          LIMIT ${MAX_COMPLETION_COUNT}
        )
@@ -79,7 +80,7 @@ export function listSimilarPhrases(client, typedPhrases) {
      ORDER BY is_name DESC, product_count DESC, near.phrase`,
     [
       typedPhrases,
-      keys,
+      keys.map(encodePhoneticKey),
       keys.map(createLetterMask),
       typedPhrases.map(getMaxEditCount),
     ],

@@ -1,6 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isMissingValue } from '@calendula/domain/productValues.js';
-import { saveCategories, updateProductCounts } from './categories.js';
+import { raiseWorkMemory } from '../../platform/database.js';
+import { saveCategories } from './categories.js';
+import { updateProductCounts } from './categoryQueries.js';
 import {
   insertProducts,
   listStoredProducts,
@@ -90,7 +92,7 @@ export async function saveProducts(client, products) {
   if (unchangedCount < products.length) {
     const indexProduct = createProductIndexer(categories.pathsById);
 
-    await client.query("SET LOCAL work_mem = '64MB'");
+    await raiseWorkMemory(client);
     await insertProducts(client, newProducts, indexProduct);
     await updateProducts(client, changedProducts, indexProduct);
     await updateProductCounts(client);

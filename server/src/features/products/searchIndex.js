@@ -14,7 +14,7 @@ import {
 import { calculateSha256 } from '../../platform/secrets.js';
 
 /** Increment it when the derived columns change: the next import then rewrites every row. */
-export const INDEX_VERSION = 1;
+export const INDEX_VERSION = 2;
 
 /** A lexeme starts with its field's tag. Unlike a tsvector weight, a tag is stored in the GIN index. */
 export const FIELD_TAGS = {

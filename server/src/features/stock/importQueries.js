@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { MAX_STOCK_QTY } from '@calendula/domain/schemas/stock.js';
 import { from as copyFrom } from 'pg-copy-streams';
+import { raiseWorkMemory } from '../../platform/database.js';
 import { buildStockUpsert } from './queries.js';
 
 // The steps share temporary tables, so they run in one transaction and are not prepared.
@@ -59,7 +60,7 @@ export async function stageStockBatches(client, batchArrays) {
  * commits later on any other row stands, as if it had followed the import.
  */
 export async function computeStockChanges(client, pharmacyIds) {
-  await client.query("SET LOCAL work_mem = '64MB'");
+  await raiseWorkMemory(client);
   await client.query('ANALYZE staged_batches (pharmacy_id, product_id)');
   await client.query(
     `CREATE TEMPORARY TABLE stock_changes ON COMMIT DROP AS

@@ -11,6 +11,17 @@ function toParameters({ pharmacyId, lines }) {
   ];
 }
 
+/** Selects the order's lines, and locks their rows in `tableName`. */
+function buildLockedLines(tableName) {
+  return `
+    SELECT product_id, line.qty
+    FROM ${tableName}
+    JOIN ${LINES} USING (product_id)
+    WHERE pharmacy_id = $1
+    ORDER BY product_id
+    FOR NO KEY UPDATE OF ${tableName}`;
+}
+
 /** Reserves all of `{pharmacyId, lines}` and returns true, or reserves nothing and returns false. */
 export async function reserveStock(client, order) {
   await queryRows(
@@ -44,14 +55,7 @@ export async function reserveStock(client, order) {
 export async function releaseReservation(client, order) {
   await queryRows(
     client,
-    `WITH locked AS (
-       SELECT product_id, line.qty
-       FROM stock_reservations
-       JOIN ${LINES} USING (product_id)
-       WHERE pharmacy_id = $1
-       ORDER BY product_id
-       FOR NO KEY UPDATE OF stock_reservations
-     )
+    `WITH locked AS (${buildLockedLines('stock_reservations')})
      UPDATE stock_reservations
      SET qty = stock_reservations.qty - locked.qty
      FROM locked
@@ -64,14 +68,7 @@ export async function releaseReservation(client, order) {
 export async function subtractOnHand(client, order, now) {
   await queryRows(
     client,
-    `WITH locked AS (
-       SELECT product_id, line.qty
-       FROM stock
-       JOIN ${LINES} USING (product_id)
-       WHERE pharmacy_id = $1
-       ORDER BY product_id
-       FOR NO KEY UPDATE OF stock
-     )
+    `WITH locked AS (${buildLockedLines('stock')})
      UPDATE stock
      SET qty = greatest(stock.qty - locked.qty, 0), updated_at = $4
      FROM locked
