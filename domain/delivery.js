@@ -3,7 +3,7 @@ import { MS_PER_HOUR } from './moscowTime.js';
 import { isClosedAt } from './openingHours.js';
 
 export const DELIVERY_MIN_SUBTOTAL_KOPECKS = 100_000;
-export const DELIVERY_SLOT_HOURS = 2;
+const DELIVERY_SLOT_HOURS = 2;
 
 const LEAD_TIME_HOURS = 2;
 const BOOKING_WINDOW_HOURS = 48;

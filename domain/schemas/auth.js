@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { requiredStringSchema } from './common.js';
 import { userSchema } from './users.js';
 
 export const ONE_TIME_CODE_LENGTH = 6;
@@ -6,8 +7,7 @@ export const ONE_TIME_CODE_LIFETIME_MINUTES = 10;
 export const ONE_TIME_CODE_RESEND_SECONDS = 60;
 export const STAFF_ROLES = ['admin', 'pharmacist', 'pos'];
 
-export const emailSchema = z
-  .string('required')
+export const emailSchema = requiredStringSchema
   .trim()
   .toLowerCase()
   .min(1, 'required')
@@ -28,7 +28,7 @@ export const codeVerificationSchema = z.object({
   code: oneTimeCodeSchema,
 });
 export const refreshRequestSchema = z.object({
-  refreshToken: z.string('required').max(200, 'tooLong'),
+  refreshToken: requiredStringSchema.max(200, 'tooLong'),
 });
 
 export const codeSentSchema = z.object({ resendAfterSeconds: z.int() });

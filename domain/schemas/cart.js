@@ -7,6 +7,7 @@ import {
 import { normalizeCouponCode } from '../coupons.js';
 import { ORDER_TYPES } from '../orderStatus.js';
 import {
+  createBoundedArraySchema,
   createTextSchema,
   dateTimeSchema,
   serialIdSchema,
@@ -22,12 +23,13 @@ export const qtySchema = z
 const cartLineSchema = z.object({ productId: serialIdSchema, qty: qtySchema });
 
 // Merged lines are validated again: two valid quantities may add up past the limit.
-const cartLinesSchema = z
-  .array(cartLineSchema)
-  .min(1, 'emptyCart')
-  .max(MAX_CART_LINE_COUNT, 'tooManyLines')
+const cartLinesSchema = createBoundedArraySchema(
+  cartLineSchema,
+  MAX_CART_LINE_COUNT,
+  'tooManyLines',
+)
   .transform(mergeCartLines)
-  .pipe(z.array(cartLineSchema));
+  .pipe(z.array(cartLineSchema).min(1, 'emptyCart'));
 
 export const enteredCouponCodeSchema =
   createTextSchema(40).transform(normalizeCouponCode);

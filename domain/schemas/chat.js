@@ -66,9 +66,7 @@ export const messageInputSchema = z
   );
 
 export const messageListQuerySchema = pageQuerySchema.extend({
-  since: z
-    .preprocess(since => since || undefined, dateTimeSchema.optional())
-    .optional(),
+  since: dateTimeSchema.optional(),
 });
 
 export const attachmentQuerySchema = z.object({

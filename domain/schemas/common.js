@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const DEFAULT_PAGE_SIZE = 20;
+const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 100;
 export const MAX_PRICE_KOPECKS = 5_000_000_000;
 
@@ -25,11 +25,15 @@ export const clientIdSchema = z
 // PostgreSQL rejects the year 0000, which ISO 8601 allows.
 const hasSupportedYear = text => /^(19|2\d)/.test(text);
 
+// It also rejects an offset past 15:59, and a very long fraction of a second.
+const SUPPORTED_TIME_PATTERN = /T[\d:]+(\.\d{1,9})?(Z|[+-](0\d|1[0-5]):\d\d)$/;
+
 export const dateSchema = z.iso
   .date('invalidDate')
   .refine(hasSupportedYear, 'invalidDate');
 export const dateTimeSchema = z.iso
   .datetime({ offset: true, error: 'invalidDate' })
+  .regex(SUPPORTED_TIME_PATTERN, 'invalidDate')
   .refine(hasSupportedYear, 'invalidDate');
 export const timeOfDaySchema = z
   .string('invalidTime')
@@ -52,10 +56,15 @@ export const coordinatesShape = {
     .max(180, 'invalidPoint'),
 };
 
+/** A value of another type gets zod's own message, since the field is not empty. */
+export const requiredStringSchema = z.string({
+  error: ({ input }) =>
+    input === undefined || input === null ? 'required' : undefined,
+});
+
 /** Trimmed text, possibly empty, without the NUL and lone surrogates that PostgreSQL cannot store. */
 export function createTextSchema(maxLength) {
-  return z
-    .string('required')
+  return requiredStringSchema
     .trim()
     .max(maxLength, 'tooLong')
     .refine(
@@ -73,6 +82,14 @@ export function createOptionalTextSchema(maxLength) {
   return createTextSchema(maxLength)
     .transform(text => text || null)
     .nullish();
+}
+
+/** Checks the length first, so that the items of an oversized array are not parsed. */
+export function createBoundedArraySchema(itemSchema, maxCount, messageKey) {
+  return z
+    .array(z.unknown())
+    .max(maxCount, messageKey)
+    .pipe(z.array(itemSchema));
 }
 
 export function createListSchema(itemSchema) {

@@ -1,8 +1,7 @@
 import { z } from 'zod';
-import { normalizeCouponCode } from '../coupons.js';
+import { enteredCouponCodeSchema } from './cart.js';
 import {
   createRequiredTextSchema,
-  createTextSchema,
   dateSchema,
   pageQuerySchema,
   priceSchema,
@@ -10,9 +9,6 @@ import {
 import { cardBarcodeSchema } from './loyalty.js';
 
 const discountTypeSchema = z.enum(['percent', 'fixed'], 'required');
-
-/** A code as somebody typed it; it need not exist. */
-const couponCodeSchema = createTextSchema(40).transform(normalizeCouponCode);
 
 export const couponSchema = z.object({
   code: z.string(),
@@ -27,7 +23,7 @@ export const couponSchema = z.object({
 
 export const couponInputSchema = z
   .object({
-    code: couponCodeSchema.pipe(
+    code: enteredCouponCodeSchema.pipe(
       createRequiredTextSchema(40).regex(
         /^[A-ZА-ЯЁ\d_-]*$/,
         'invalidCouponCode',
@@ -36,7 +32,7 @@ export const couponInputSchema = z
     title: createRequiredTextSchema(100),
     discountType: discountTypeSchema,
     value: priceSchema.min(1, 'invalidAmount'),
-    minTotalKopecks: priceSchema.default(0),
+    minTotalKopecks: priceSchema.nullish().transform(kopecks => kopecks ?? 0),
     validUntil: dateSchema,
     cardBarcode: cardBarcodeSchema.nullish(),
     listed: z.boolean().default(true),
@@ -49,8 +45,8 @@ export const couponInputSchema = z
     },
   );
 
-export const couponParamsSchema = z.object({ code: couponCodeSchema });
+export const couponParamsSchema = z.object({ code: enteredCouponCodeSchema });
 
 export const couponListQuerySchema = pageQuerySchema.extend({
-  query: couponCodeSchema.default(''),
+  query: enteredCouponCodeSchema.default(''),
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { getDatePart } from '../localTime.js';
 import {
   clientIdSchema,
+  createBoundedArraySchema,
   createRequiredTextSchema,
   createTextSchema,
   dateSchema,
@@ -72,19 +73,16 @@ const doseEventSchema = z.object({
   updatedAt: dateTimeSchema,
 });
 
-// The length is checked first, so that the items of an oversized batch are not parsed.
-function createBatchSchema(itemSchema, maxCount) {
-  return z
-    .array(z.unknown())
-    .max(maxCount)
-    .pipe(z.array(itemSchema))
-    .default([]);
-}
-
 export const courseSyncRequestSchema = z.object({
   cursor: pageQuerySchema.shape.cursor.nullable(),
-  courses: createBatchSchema(courseInputSchema, MAX_SYNC_COURSE_COUNT),
-  doseEvents: createBatchSchema(doseEventSchema, MAX_SYNC_DOSE_EVENT_COUNT),
+  courses: createBoundedArraySchema(
+    courseInputSchema,
+    MAX_SYNC_COURSE_COUNT,
+  ).default([]),
+  doseEvents: createBoundedArraySchema(
+    doseEventSchema,
+    MAX_SYNC_DOSE_EVENT_COUNT,
+  ).default([]),
 });
 
 export const courseSyncResponseSchema = z.object({

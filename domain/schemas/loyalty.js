@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LOYALTY_TIERS } from '../bonuses.js';
+import { bonusSpendSchema } from './cart.js';
 import {
   clientIdSchema,
   createRequiredTextSchema,
@@ -44,7 +45,7 @@ export const purchaseInputSchema = z.object({
   pharmacyCode: createRequiredTextSchema(128),
   receiptId: createRequiredTextSchema(128),
   subtotalKopecks: priceSchema,
-  bonusSpent: z.int('invalidAmount').min(0, 'invalidAmount').default(0),
+  bonusSpent: bonusSpendSchema.nullish().transform(amount => amount ?? 0),
 });
 
 export const adjustmentInputSchema = z.object({

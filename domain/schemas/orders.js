@@ -26,7 +26,8 @@ export const staffOrderListQuerySchema = orderListQuerySchema.extend({
   pharmacyId: serialIdSchema.optional(),
   /** An order number or a phone number. */
   query: createOptionalTextSchema(40),
-  sort: z.enum(['oldest', 'newest']).default('oldest'),
+  /** By default, active orders are a queue, oldest first; any other list is newest first. */
+  sort: z.enum(['oldest', 'newest']).optional(),
 });
 
 export const pickupCodeSchema = z

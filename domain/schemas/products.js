@@ -5,6 +5,7 @@ import {
   dateTimeSchema,
   kopecksSchema,
   pageQuerySchema,
+  requiredStringSchema,
   serialIdParamsSchema,
   serialIdSchema,
 } from './common.js';
@@ -68,7 +69,7 @@ export const productQuerySchema = z.object({
 });
 
 export const barcodeQuerySchema = z.object({
-  code: z.string('required'),
+  code: requiredStringSchema,
 });
 
 export const productListQuerySchema = pageQuerySchema.extend({

@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { createRequiredTextSchema, priceSchema } from './common.js';
+import {
+  createBoundedArraySchema,
+  createRequiredTextSchema,
+  priceSchema,
+} from './common.js';
 
 export const MAX_STOCK_QTY = 10_000_000;
 /** The longest sku or pharmacy code. */
@@ -15,5 +19,5 @@ const stockItemSchema = z.object({
 });
 
 export const stockUpdateSchema = z.object({
-  items: z.array(stockItemSchema).max(MAX_STOCK_UPDATE_ITEM_COUNT),
+  items: createBoundedArraySchema(stockItemSchema, MAX_STOCK_UPDATE_ITEM_COUNT),
 });

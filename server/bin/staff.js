@@ -22,6 +22,8 @@ const USAGE = `Usage: npm run staff -- COMMAND
   revoke-access EMAIL|NAME|ID
 ROLE is one of: ${STAFF_ROLES.join(', ')}`;
 
+const COMMANDS_WITH_OPERAND = ['grant-role', 'revoke-access'];
+
 const roleSchema = z.enum(STAFF_ROLES);
 
 function parseArgument(argumentName, schema, value) {
@@ -94,6 +96,14 @@ await runCommand(async () => {
   const [commandName, operand] = positionals;
   if (!Object.hasOwn(COMMANDS, commandName)) {
     throw new CommandError(USAGE);
+  }
+
+  const surplusArgument =
+    positionals[COMMANDS_WITH_OPERAND.includes(commandName) ? 2 : 1];
+  if (surplusArgument !== undefined) {
+    throw new CommandError(
+      `Unexpected argument "${surplusArgument}"; quote a value that contains spaces\n${USAGE}`,
+    );
   }
 
   const { databaseUrl } = readConfig(process.env, ['databaseUrl']);

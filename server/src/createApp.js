@@ -4,11 +4,15 @@ import { ApiError } from './platform/errors.js';
 import { createErrorHandler } from './platform/errorResponses.js';
 import { createRequestLogger } from './platform/logger.js';
 import { servePublicImages } from './platform/media.js';
+import {
+  parseJsonBody,
+  parseQueryString,
+  rejectUnparsedBody,
+} from './platform/requestParsing.js';
 import { serveStaffConsole } from './platform/staffConsole.js';
 import { servePageAssets } from './platform/webPages.js';
 import { registerRoutes } from './routes.js';
 
-const MAX_BODY_SIZE = '1mb';
 const MAX_WAITING_QUERY_COUNT = 500;
 
 function createOverloadGuard(pool) {
@@ -46,6 +50,7 @@ export function createApp(context) {
   const { config, pool, logger } = context;
   const app = express();
   app.set('trust proxy', config.trustProxy);
+  app.set('query parser', parseQueryString);
   app.disable('etag');
   app.disable('x-powered-by');
 
@@ -68,7 +73,8 @@ export function createApp(context) {
   app.use(
     disableCaching,
     createOverloadGuard(pool),
-    express.json({ limit: MAX_BODY_SIZE }),
+    parseJsonBody,
+    rejectUnparsedBody,
   );
   app.get('/health', async (request, response) => {
     await pool.query('SELECT 1');

@@ -1,5 +1,5 @@
 import { credentialPurgeJob } from './features/auth/jobs.js';
-import { chatJobs } from './features/chat/jobs.js';
+import { attachmentPurgeJob } from './features/chat/jobs.js';
 import { loyaltyJobs } from './features/loyalty/jobs.js';
 import { orderExpiryJob } from './features/orders/jobs.js';
 import { mailDeliveryJob } from './platform/mailOutbox.js';
@@ -8,7 +8,7 @@ import { rateLimitPurgeJob } from './platform/rateLimiter.js';
 export const backgroundJobs = [
   orderExpiryJob,
   ...loyaltyJobs,
-  ...chatJobs,
+  attachmentPurgeJob,
   credentialPurgeJob,
   rateLimitPurgeJob,
   mailDeliveryJob,

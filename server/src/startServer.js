@@ -13,6 +13,8 @@ import { createRealtime } from './platform/realtime.js';
 
 // Longer than a reverse proxy's usual 60 s, so that the proxy closes an idle connection first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+// Past this size Node sends an empty 431. Up to it, an overlong search query gets a JSON error.
+const MAX_HEADER_BYTES = 128 * 1024;
 const DRAIN_POLL_INTERVAL_MS = 50;
 const DRAIN_TIMEOUT_MS = 15_000;
 
@@ -42,7 +44,10 @@ export async function startServer({
   };
 
   const httpServer = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    {
+      keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+      maxHeaderSize: MAX_HEADER_BYTES,
+    },
     createApp(context),
   );
   realtime.io.attach(httpServer);

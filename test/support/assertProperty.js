@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-const SEED = 20270114;
+export const PROPERTY_SEED = 20270114;
 
 /** Checks `fc.property(...arbitraries, predicate)` with a fixed seed. */
 export function assertProperty(...arbitrariesAndPredicate) {
   fc.assert(fc.property(...arbitrariesAndPredicate), {
-    seed: SEED,
+    seed: PROPERTY_SEED,
     numRuns: 300,
   });
 }

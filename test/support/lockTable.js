@@ -1,10 +1,11 @@
 import { connectToDatabase } from '../../server/src/platform/migrations.js';
 import { waitUntil } from './waitUntil.js';
 
-/** Blocks every query on a table until `release` is called, so that a request stays in flight. */
-export async function lockTable(server, tableName) {
+/** Runs a statement in an open transaction. `release` rolls it back, and `commit` applies it. */
+export async function holdLocks(server, text, values) {
   const client = await connectToDatabase(server.environment.DATABASE_URL);
-  await client.query(`BEGIN; LOCK TABLE ${client.escapeIdentifier(tableName)}`);
+  await client.query('BEGIN');
+  await client.query(text, values);
 
   async function findBlockedProcessId() {
     const { rows } = await client.query(
@@ -14,7 +15,18 @@ export async function lockTable(server, tableName) {
   }
 
   return {
+    client,
     waitForBlockedQuery: () => waitUntil(findBlockedProcessId),
     release: () => client.end(),
+
+    async commit() {
+      await client.query('COMMIT');
+      await client.end();
+    },
   };
+}
+
+/** Blocks every query on a table until `release` is called, so that a request stays in flight. */
+export function lockTable(server, tableName) {
+  return holdLocks(server, `LOCK TABLE ${tableName}`);
 }

@@ -2,16 +2,30 @@ import path from 'node:path';
 import { z } from 'zod';
 import { CommandError } from './command.js';
 
-const textSchema = z.string('is not set').min(1, 'is empty');
+const textSchema = z.string('is not set');
+
+const proxyAddressSchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+
+function isProxyAddressList(text) {
+  return text
+    .split(',')
+    .every(address => proxyAddressSchema.safeParse(address.trim()).success);
+}
 
 // Express reads a number as a hop count and a string as a list of addresses.
 const trustProxySchema = textSchema
-  .refine(
-    value => value !== 'true',
-    'must be a hop count or a list of addresses',
-  )
   .transform(value => (value === 'false' ? '0' : value))
-  .transform(value => (/^\d+$/.test(value) ? Number(value) : value));
+  .transform(value => (/^\d+$/.test(value) ? Number(value) : value))
+  .refine(
+    value => typeof value === 'number' || isProxyAddressList(value),
+    'must be a hop count or a list of addresses',
+  );
 
 const VARIABLES = {
   databaseUrl: [
@@ -24,7 +38,12 @@ const VARIABLES = {
   ],
   smtpUrl: [
     'SMTP_URL',
-    textSchema.regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
+    textSchema
+      .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
+      .refine(
+        url => URL.canParse(url),
+        'is not a valid URL; percent-encode the user name and password',
+      ),
   ],
   mailFrom: [
     'MAIL_FROM',
@@ -50,7 +69,10 @@ export function readConfig(environment, keys = Object.keys(VARIABLES)) {
 
   for (const key of keys) {
     const [variableName, schema] = VARIABLES[key];
-    const { data, error } = schema.safeParse(environment[variableName]);
+    // An empty variable is unset: `PORT=` would otherwise be port 0.
+    const { data, error } = schema.safeParse(
+      environment[variableName] || undefined,
+    );
     if (error) {
       problems.push(`  ${variableName}: ${error.issues[0].message}`);
     }

@@ -1,7 +1,7 @@
 const MAX_REPORTED_ISSUE_COUNT = 20;
 
 /**
- * A refusal that the client receives. `message` is technical English without personal data;
+ * An error that the client receives. `message` is technical English without personal data;
  * the client's text is `errors.<code>` in server/locales, with `details` as its parameters.
  */
 export class ApiError extends Error {
@@ -13,11 +13,14 @@ export class ApiError extends Error {
   }
 }
 
-export class ValidationError extends ApiError {
+class ValidationError extends ApiError {
   constructor(zodIssues) {
     const issues = zodIssues
       .slice(0, MAX_REPORTED_ISSUE_COUNT)
-      .map(({ path, message }) => ({ field: path.join('.'), rule: message }));
+      .map(({ path, message }) => ({
+        field: path.join('.') || 'body',
+        rule: message,
+      }));
 
     super(
       400,

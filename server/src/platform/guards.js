@@ -2,18 +2,20 @@ import { ApiError } from './errors.js';
 
 // The auth feature sets `request.user` and `request.staff` from the bearer token.
 
-export function createUnauthorizedError() {
-  return new ApiError(
-    401,
-    'UNAUTHORIZED',
-    'The token is missing, unknown or expired',
-  );
+/** Returns `principal` (a user, a session or a staff member), or throws a 401 if there is none. */
+export function assertAuthenticated(principal) {
+  if (!principal) {
+    throw new ApiError(
+      401,
+      'UNAUTHORIZED',
+      'The token is missing, unknown or expired',
+    );
+  }
+  return principal;
 }
 
 export function requireUser(request, response, next) {
-  if (!request.user) {
-    throw createUnauthorizedError();
-  }
+  assertAuthenticated(request.user);
   next();
 }
 
@@ -22,9 +24,7 @@ export function requireStaff(...roles) {
   const allowedRoles = ['admin', ...roles];
 
   return function checkStaffRole({ user, staff }, response, next) {
-    if (!user && !staff) {
-      throw createUnauthorizedError();
-    }
+    assertAuthenticated(user ?? staff);
     if (!allowedRoles.includes(staff?.role)) {
       throw new ApiError(
         403,

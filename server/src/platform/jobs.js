@@ -1,9 +1,35 @@
+import { runInTransaction } from './database.js';
+
 /** Calls `processNextItem` until it returns null or `signal` aborts. */
 export async function drainQueue(signal, processNextItem) {
   let item;
   do {
     item = await processNextItem();
   } while (item && !signal.aborted);
+}
+
+/**
+ * Returns a job that drains a queue, with a transaction per item. `claimItem(client, now)` locks and
+ * returns the next item, or null. `processItem(client, item, {...context, now})` then handles it.
+ */
+export function createQueueJob({ name, intervalMs, claimItem, processItem }) {
+  function processNextItem(context) {
+    return runInTransaction(context.pool, async client => {
+      const now = context.clock.getNow();
+      const item = await claimItem(client, now);
+      if (item) {
+        await processItem(client, item, { ...context, now });
+      }
+      return item;
+    });
+  }
+
+  return {
+    name,
+    intervalMs,
+    run: (context, signal) =>
+      drainQueue(signal, () => processNextItem(context)),
+  };
 }
 
 /**

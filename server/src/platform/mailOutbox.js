@@ -3,23 +3,26 @@ import {
   MS_PER_DAY,
   MS_PER_MINUTE,
 } from '@calendula/domain/moscowTime.js';
-import { queryRow, queryRows, runInTransaction } from './database.js';
-import { drainQueue } from './jobs.js';
+import { queryRow, queryRows } from './database.js';
+import { createQueueJob } from './jobs.js';
 
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 10 * MS_PER_MINUTE;
 const MAX_MAIL_AGE_MS = 3 * MS_PER_DAY;
 
-/** Queues `mail.<template>` for a user. Call it in the transaction that causes the mail. */
+/**
+ * Queues `mail.<template>` for a user. Call it in the transaction that causes the mail.
+ * A mail with `isBulk` is sent only when no other mail is due.
+ */
 export async function enqueueMail(
   client,
-  { userId, template, parameters, now },
+  { userId, template, parameters, isBulk = false, now },
 ) {
   await queryRows(
     client,
-    `INSERT INTO mail_outbox (user_id, template, parameters, next_attempt_at, created_at)
-     VALUES ($1, $2, $3, $4, $4)`,
-    [userId, template, parameters, now],
+    `INSERT INTO mail_outbox (user_id, template, parameters, is_bulk, next_attempt_at, created_at)
+     VALUES ($1, $2, $3, $4, $5, $5)`,
+    [userId, template, parameters, isBulk, now],
   );
 }
 
@@ -31,7 +34,7 @@ function claimDueMail(client, now) {
      FROM mail_outbox
      JOIN users ON users.id = mail_outbox.user_id
      WHERE next_attempt_at <= $1
-     ORDER BY next_attempt_at, mail_outbox.id
+     ORDER BY is_bulk, next_attempt_at, mail_outbox.id
      LIMIT 1
      FOR UPDATE OF mail_outbox SKIP LOCKED`,
     [now],
@@ -67,18 +70,9 @@ async function deliverMail(client, mail, { mailer, logger, now }) {
   await queryRows(client, 'DELETE FROM mail_outbox WHERE id = $1', [mail.id]);
 }
 
-export const mailDeliveryJob = {
+export const mailDeliveryJob = createQueueJob({
   name: 'mailDelivery',
   intervalMs: 1000,
-  run: ({ pool, mailer, logger, clock }, signal) =>
-    drainQueue(signal, () =>
-      runInTransaction(pool, async client => {
-        const now = clock.getNow();
-        const mail = await claimDueMail(client, now);
-        if (mail) {
-          await deliverMail(client, mail, { mailer, logger, now });
-        }
-        return mail;
-      }),
-    ),
-};
+  claimItem: claimDueMail,
+  processItem: deliverMail,
+});

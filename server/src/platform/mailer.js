@@ -4,7 +4,7 @@ import { translateText } from './translation.js';
 const SMTP_TIMEOUT_MS = 8000;
 
 /** An SMTP server's reply may quote the recipient, so only its codes are kept. */
-export class MailError extends Error {
+class MailError extends Error {
   constructor({ code, responseCode, command }) {
     super(`SMTP delivery failed: code=${code} responseCode=${responseCode}`);
     this.isRecipientRejected = command === 'RCPT TO' && responseCode >= 500;

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import express from 'express';
 import sharp from 'sharp';
+import { CommandError } from './command.js';
 import { ApiError } from './errors.js';
 import { calculateSha256 } from './secrets.js';
 
@@ -55,6 +56,20 @@ export async function writeMediaFile(filePath, data) {
   await mkdir(path.dirname(filePath), { recursive: true });
   await writeFile(temporaryPath, data);
   await rename(temporaryPath, filePath);
+}
+
+/** Creates `mediaDirectory` if necessary, and throws a CommandError unless a file can be written there. */
+export async function prepareMediaDirectory(mediaDirectory) {
+  const probePath = path.join(mediaDirectory, `.probe-${randomUUID()}`);
+
+  try {
+    await writeMediaFile(probePath, '');
+    await rm(probePath);
+  } catch (error) {
+    throw new CommandError(
+      `Cannot write to ${mediaDirectory}: ${error.code}. Set MEDIA_DIRECTORY to a writable directory.`,
+    );
+  }
 }
 
 /**

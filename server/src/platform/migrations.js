@@ -3,6 +3,7 @@ import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { CommandError } from './command.js';
 
+const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501';
 const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../../migrations', import.meta.url),
 );
@@ -42,6 +43,12 @@ export async function applyMigrations(databaseUrl) {
       // A failure is thrown; progress lines would mix with a command's output.
       log: () => {},
     });
+  } catch (error) {
+    throw error.code === INSUFFICIENT_PRIVILEGE_SQLSTATE
+      ? new CommandError(
+          `Cannot migrate the database: ${error.message}\nThe role in DATABASE_URL must own the database.`,
+        )
+      : error;
   } finally {
     await client.end();
   }

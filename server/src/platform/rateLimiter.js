@@ -38,26 +38,40 @@ export function createRateLimiter(pool) {
     });
   }
 
-  return {
-    /** Counts one attempt by `subject`, and throws a 429 past the limit. */
-    async countAttempt(limit, subject) {
-      try {
-        await createStore(limit).consume(createKey(subject));
-      } catch (rejection) {
-        throw rejection instanceof RateLimiterRes
-          ? createRateLimitError(limit, rejection)
-          : rejection;
-      }
-    },
+  /** Counts one attempt by `subject`, and throws a 429 past the limit. */
+  async function countAttempt(limit, subject) {
+    try {
+      await createStore(limit).consume(createKey(subject));
+    } catch (rejection) {
+      throw rejection instanceof RateLimiterRes
+        ? createRateLimitError(limit, rejection)
+        : rejection;
+    }
+  }
 
-    /** Throws a 429 if `subject` has no attempt left; counts nothing. */
-    async assertAttemptsRemain(limit, subject) {
-      const state = await createStore(limit).get(createKey(subject));
-      if (state?.remainingPoints === 0) {
-        throw createRateLimitError(limit, state);
-      }
-    },
-  };
+  /** As `countAttempt`, but a `value` that `subject` repeats within the window counts once. */
+  async function countDistinctAttempt(limit, subject, value) {
+    await countAttempt(limit, subject);
+
+    // Counting first and undoing it for a repeat keeps concurrent attempts within the limit.
+    const store = createStore(limit);
+    const { consumedPoints } = await store.penalty(
+      createKey(`${subject}\0${value}`),
+    );
+    if (consumedPoints > 1) {
+      await store.reward(createKey(subject));
+    }
+  }
+
+  /** Throws a 429 if `subject` has no attempt left; counts nothing. */
+  async function assertAttemptsRemain(limit, subject) {
+    const state = await createStore(limit).get(createKey(subject));
+    if (state?.remainingPoints === 0) {
+      throw createRateLimitError(limit, state);
+    }
+  }
+
+  return { countAttempt, countDistinctAttempt, assertAttemptsRemain };
 }
 
 export const rateLimitPurgeJob = {

@@ -1,5 +1,7 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
+import { createAdapterPool } from './createAdapterPool.js';
+import { queryRows } from './database.js';
 
 const MAX_EVENT_BYTES = 100_000;
 const STAFF_SIGNAL_DELAY_MS = 200;
@@ -9,18 +11,6 @@ const CHAIN_STAFF_ROOM = 'staff:chain';
 const getPharmacyStaffRoom = pharmacyId => `staff:pharmacy:${pharmacyId}`;
 const getUserRoom = userId => `user:${userId}`;
 const getSessionRoom = sessionId => `session:${sessionId}`;
-
-// The adapter never releases its LISTEN client after a dropped connection, which would drain the pool.
-function createAdapterPool(pool) {
-  return {
-    query: (text, values) => pool.query(text, values),
-    async connect() {
-      const client = await pool.connect();
-      client.once('end', () => client.release(true));
-      return client;
-    },
-  };
-}
 
 export function listSocketRooms({ user, staff }) {
   const userRooms = user
@@ -36,13 +26,23 @@ export function listSocketRooms({ user, staff }) {
   return [...userRooms, ALL_STAFF_ROOM, scopeRoom];
 }
 
+/** The adapter keeps an event that is too large for NOTIFY, such as a long message, for up to a minute. */
+export async function deleteStoredEventsOfUser(client, userId) {
+  await queryRows(
+    client,
+    'DELETE FROM socket_io_attachments WHERE position($1::bytea IN payload) > 0',
+    [Buffer.from(getUserRoom(userId))],
+  );
+}
+
 /** Events reach the sockets of every server process. Emit them after the commit. */
 export function createRealtime({ pool, logger }) {
+  const adapterPool = createAdapterPool({ pool, logger });
   const io = new Server({
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_EVENT_BYTES,
-    adapter: createAdapter(createAdapterPool(pool), {
+    adapter: createAdapter(adapterPool, {
       errorHandler: error =>
         logger.warn({ error }, 'socket adapter query failed'),
     }),
@@ -93,6 +93,7 @@ export function createRealtime({ pool, logger }) {
     async close() {
       await io.close();
       flushSignals();
+      await adapterPool.close();
     },
   };
 }

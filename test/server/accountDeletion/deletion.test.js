@@ -7,6 +7,8 @@ import {
   generateEmail,
 } from '../../support/factories/accounts.js';
 import { deleteTestAccount } from '../../support/factories/accountDeletion.js';
+import { createTestMessage } from '../../support/factories/chat.js';
+import { createTestCoupon } from '../../support/factories/loyalty.js';
 import {
   createPickupFixture,
   createTestOrder,
@@ -15,6 +17,7 @@ import {
 import { getStockLevels } from '../../support/factories/products.js';
 import { runConcurrently } from '../../support/runConcurrently.js';
 import { setUpTestServer } from '../../support/setUpTestServer.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 const server = await setUpTestServer();
 
@@ -133,4 +136,30 @@ test('deletes an account through the web page routes', async () => {
 
 test('does not reveal on the web page that an email has no account', async () => {
   assert.equal((await deleteThroughWebPage(generateEmail())).status, 200);
+});
+
+test("erases the socket adapter's copy of a long message", async () => {
+  const customer = await createTestCustomer(server);
+  const countStoredEvents = async () =>
+    (await server.queryRows('SELECT id FROM socket_io_attachments')).length;
+  await createTestMessage(server, { customer, text: 'я'.repeat(4000) });
+  await waitUntil(countStoredEvents);
+
+  await deleteTestAccount(server, { customer });
+
+  assert.equal(await countStoredEvents(), 0);
+});
+
+test("leaves no personal coupon's code among the staff actions", async () => {
+  const customer = await createTestCustomer(server);
+  await createTestCoupon(server, { customer, code: 'SOKOLOVA' });
+
+  await deleteTestAccount(server, { customer });
+
+  assert.deepEqual(
+    await server.queryRows(
+      "SELECT id FROM staff_actions WHERE entity_id = 'SOKOLOVA'",
+    ),
+    [],
+  );
 });

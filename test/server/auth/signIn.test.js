@@ -43,7 +43,7 @@ test('ignores the case and surrounding spaces of an email', async () => {
   assert.equal(body.user.id, customer.id);
 });
 
-test('answers a code request identically for an existing and a new account', async () => {
+test('responds to a code request identically for an existing and a new account', async () => {
   const customer = await createTestCustomer(server);
 
   const responses = await Promise.all(
@@ -96,7 +96,7 @@ test('rejects the right code on the sixth attempt', async () => {
   assertApiError(await verifyCode(email, code), 429, 'CODE_ATTEMPTS_EXCEEDED');
 });
 
-test('says how long to wait when a code is requested again within 60 seconds', async () => {
+test('returns the remaining delay when a code is requested again within 60 seconds', async () => {
   const { email } = await receiveCode();
 
   server.clock.advanceBy(18_000);
@@ -122,7 +122,7 @@ test('sends a new code at once after the last one was used', async () => {
   assert.equal((await requestCode(email)).status, 200);
 });
 
-test('refuses a sixteenth code for one email', async () => {
+test('rejects a sixteenth code for one email', async () => {
   const email = generateEmail();
   for (let requestCount = 0; requestCount < 15; requestCount += 1) {
     await requestCode(email);

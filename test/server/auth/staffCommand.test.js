@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { spawnSync } from 'node:child_process';
 import { test } from 'node:test';
 import { createApiClient } from '../../../dev/createApiClient.js';
 import { assertApiError } from '../../support/assertions.js';
@@ -8,18 +7,16 @@ import {
   createTestStaffAccount,
 } from '../../support/factories/accounts.js';
 import { createTestPharmacy } from '../../support/factories/pharmacies.js';
+import { runServerCommand } from '../../support/runServerCommand.js';
 import { setUpTestServer } from '../../support/setUpTestServer.js';
 
 const server = await setUpTestServer();
 
 function runStaffCommand(...commandArguments) {
-  return spawnSync(
-    process.execPath,
-    ['server/bin/staff.js', ...commandArguments],
-    {
-      env: { DATABASE_URL: server.environment.DATABASE_URL },
-      encoding: 'utf8',
-    },
+  return runServerCommand(
+    'staff',
+    { DATABASE_URL: server.environment.DATABASE_URL },
+    commandArguments,
   );
 }
 
@@ -108,4 +105,10 @@ test('names an unknown pharmacy code', () => {
   );
 
   assert.equal(stderr, 'No pharmacy has the code "X9"\n');
+});
+
+test('rejects an unquoted name instead of using its first word', () => {
+  const { stderr } = runStaffCommand('revoke-access', 'Касса', '2');
+
+  assert.match(stderr, /^Unexpected argument "2"/);
 });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { assertApiError } from '../../support/assertions.js';
+import { PROPERTY_SEED } from '../../support/assertProperty.js';
 import { createCatalogClient } from '../../support/createCatalogClient.js';
 import { replaceTestCatalog } from '../../support/factories/products.js';
 import { setUpTestServer } from '../../support/setUpTestServer.js';
@@ -25,7 +26,7 @@ for (const text of ['%', '_', "'", '&', ':*', '\\', '|!(', '<->', '💊', '\0'])
   });
 }
 
-test('answers 200 to arbitrary text', async () => {
+test('returns 200 for arbitrary text', async () => {
   await replaceTestCatalog(server, {
     products: [{ name: 'Аспирин', form: 'Таблетки' }],
   });
@@ -47,7 +48,7 @@ test('answers 200 to arbitrary text', async () => {
     ),
   );
   const queries = fc.sample(fc.string({ unit: fragment }), {
-    seed: 1,
+    seed: PROPERTY_SEED,
     numRuns: 300,
   });
 
@@ -65,12 +66,22 @@ test('searches a query of the maximum length', async () => {
   assert.deepEqual(await listNames({ query: 'xb'.repeat(250) }), []);
 });
 
-test('refuses a query of 10,000 characters', async () => {
+test('rejects a query of 10,000 characters', async () => {
   const response = await server.api.get(
-    `/products?query=${'a'.repeat(10_000)}`,
+    `/products?query=${'я'.repeat(10_000)}`,
   );
 
   assertApiError(response, 400, 'VALIDATION_FAILED');
+});
+
+test('reads an empty parameter as omitted', async () => {
+  await replaceTestCatalog(server, { products: [{ name: 'Аспирин' }] });
+
+  const names = await listNames(
+    'query=&categoryId=&pharmacyId&rx=&sort=&cursor=&limit=',
+  );
+
+  assert.deepEqual(names, ['Аспирин']);
 });
 
 for (const parameters of [
@@ -82,7 +93,7 @@ for (const parameters of [
   'rx=maybe',
   'query=a&query=b',
 ]) {
-  test(`refuses ${parameters}`, async () => {
+  test(`rejects ${parameters}`, async () => {
     assertApiError(
       await server.api.get(`/products?${parameters}`),
       400,

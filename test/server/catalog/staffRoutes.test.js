@@ -90,7 +90,7 @@ test('an admin removes one image', async () => {
   assert.deepEqual(body.images, ['/media/products/ba-full.webp']);
 });
 
-test('refuses an eleventh image', async () => {
+test('rejects an eleventh image', async () => {
   const images = Array.from(
     { length: 10 },
     (_, index) => `/media/products/${index}-full.webp`,
@@ -104,7 +104,7 @@ test('refuses an eleventh image', async () => {
   );
 });
 
-test('refuses a file that is not an image', async () => {
+test('rejects a file that is not an image', async () => {
   const product = await createTestProduct(server);
 
   assertApiError(
@@ -114,7 +114,7 @@ test('refuses a file that is not an image', async () => {
   );
 });
 
-test('refuses an upload by a pharmacist', async () => {
+test('rejects an upload by a pharmacist', async () => {
   const product = await createTestProduct(server);
 
   assertApiError(
@@ -124,7 +124,7 @@ test('refuses an upload by a pharmacist', async () => {
   );
 });
 
-test('refuses an upload for an unknown product', async () => {
+test('rejects an upload for an unknown product', async () => {
   assertApiError(
     await uploadImage({ productId: '999999' }),
     404,
@@ -132,7 +132,7 @@ test('refuses an upload for an unknown product', async () => {
   );
 });
 
-test('refuses an upload that a running import could overwrite', async () => {
+test('rejects an upload that a running import could overwrite', async () => {
   const product = await createTestProduct(server);
 
   const response = await runInTransaction(server.context.pool, async client => {

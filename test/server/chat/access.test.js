@@ -123,7 +123,7 @@ for (const [cause, invalidateToken] of Object.entries({
   'its account is gone': ({ id }) =>
     server.queryRows('DELETE FROM users WHERE id = $1', [id]),
 })) {
-  test(`an open socket is refused and closed once ${cause}`, async t => {
+  test(`an open socket is rejected and closed once ${cause}`, async t => {
     const customer = await createTestCustomer(server);
     const client = await connectSocket(t, server, customer);
     await invalidateToken(customer);

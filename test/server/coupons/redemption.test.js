@@ -80,7 +80,7 @@ test('ignores the case and surrounding spaces of a code', async () => {
   assert.equal(quote.discountKopecks, 20_000);
 });
 
-test('says how much is missing to the minimum', async () => {
+test('reports the amount missing to the minimum', async () => {
   const fixture = await createCouponFixture({ minTotalKopecks: 250_050 });
 
   const { errors } = await requestQuote(fixture);

@@ -141,7 +141,7 @@ test('keeps the discount of an order whose coupon is deleted', async () => {
   );
 });
 
-test('answers 404 for a deleted coupon', async () => {
+test('returns 404 for a deleted coupon', async () => {
   const { code } = await createTestCoupon(server);
   await admin.api.delete(`/staff/coupons/${code}`);
 

@@ -27,22 +27,36 @@ function runImportCommand(...commandArguments) {
   });
 }
 
-test("imports a file from the operator's directory and ends with counts", async () => {
+async function importProductWithWarning() {
   await writeImportFile('products.csv', [
     'sku;name;CENA;rx;barcodes',
     '1;Йод;10;нет;4601907002820',
   ]);
 
-  const { exitCode, stdout } = await runImportCommand(
-    'products',
-    'products.csv',
-    '--column',
-    'price=CENA',
-  );
+  return runImportCommand('products', 'products.csv', '--column', 'price=CENA');
+}
+
+test("imports a file from the operator's directory", async () => {
+  const { exitCode } = await importProductWithWarning();
 
   assert.equal(exitCode, 0);
+});
+
+test('prints its progress', async () => {
+  const { stdout } = await importProductWithWarning();
+
   assert.match(stdout, /^Rows read: 1…\n/);
+});
+
+test('prints a warning with its row and column', async () => {
+  const { stdout } = await importProductWithWarning();
+
   assert.match(stdout, /Warning: row 2, column "barcodes"/);
+});
+
+test('ends with counts', async () => {
+  const { stdout } = await importProductWithWarning();
+
   assert.match(
     stdout,
     /Imported products: created 1, updated 0, unchanged 0, warnings 1\.\n$/,

@@ -1,10 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { loyaltyJobs } from '../../../server/src/features/loyalty/jobs.js';
 import { createTestCustomer } from '../../support/factories/accounts.js';
 import {
   createTestPurchase,
   creditTestBonuses,
 } from '../../support/factories/loyalty.js';
+import {
+  createPickupFixture,
+  createTestOrder,
+} from '../../support/factories/orders.js';
 import { runConcurrently } from '../../support/runConcurrently.js';
 import { setUpTestServer } from '../../support/setUpTestServer.js';
 
@@ -52,10 +57,18 @@ test('sends no warning 8 days ahead', async () => {
   assert.deepEqual(listSubjects(customer), []);
 });
 
+test('sends no warning before 10:00 Moscow time', async () => {
+  const customer = await createCustomerWithLot();
+
+  await runJobsAt('2027-01-17T09:59');
+
+  assert.deepEqual(listSubjects(customer), []);
+});
+
 test('warns 7 days ahead with the amount and the date', async () => {
   const customer = await createCustomerWithLot();
 
-  await runJobsAt('2027-01-17T00:00');
+  await runJobsAt('2027-01-17T10:00');
 
   assert.deepEqual(listSubjects(customer), ['200 бонусов сгорят 24 января']);
 });
@@ -150,4 +163,21 @@ test('sends no warning to a customer who turned it off', async () => {
   await runJobsAt('2027-01-17T12:00');
 
   assert.deepEqual(listSubjects(customer), []);
+});
+
+test("sends an order's mail before a warning that was queued earlier", async () => {
+  const { email } = await createCustomerWithLot();
+  server.clock.setNow('2027-01-17T12:00+03:00');
+  for (const job of loyaltyJobs) {
+    await job.run(server.context, new AbortController().signal);
+  }
+  const fixture = await createPickupFixture(server);
+  await createTestOrder(server, { ...fixture, status: 'ready' });
+
+  await server.runJobs();
+
+  assert.deepEqual(
+    server.mailbox.messages.slice(-2).map(({ to }) => to),
+    [fixture.customer.email, email],
+  );
 });

@@ -11,6 +11,7 @@ import {
 import { MAX_ACTIVE_ORDER_COUNT } from '@calendula/domain/orderStatus.js';
 import fc from 'fast-check';
 import { getSuccessBody } from '../../../dev/createApiClient.js';
+import { PROPERTY_SEED } from '../../support/assertProperty.js';
 import { createLedgerModel } from '../../support/createLedgerModel.js';
 import {
   createTestSession,
@@ -194,7 +195,7 @@ test("keeps the balance equal to a model's through random orders, purchases and 
   );
 
   await fc.assert(fc.asyncProperty(stepsArbitrary, runSteps), {
-    seed: 20270114,
+    seed: PROPERTY_SEED,
     numRuns: 25,
   });
 });

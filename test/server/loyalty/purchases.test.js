@@ -60,7 +60,7 @@ for (const [barcode, expectedStatus, expectedCode] of [
   ['2401739058269', 404, 'CARD_NOT_FOUND'],
   ['24017%00', 400, 'VALIDATION_FAILED'],
 ]) {
-  test(`answers ${expectedCode} for the barcode ${barcode}`, async () => {
+  test(`returns ${expectedCode} for the barcode ${barcode}`, async () => {
     const terminal = await createTestStaff(server, { role: 'pos' });
 
     assertApiError(

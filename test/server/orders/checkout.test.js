@@ -20,7 +20,7 @@ import { assertApiError } from '../../support/assertions.js';
 
 const server = await setUpTestServer();
 
-test('creates a placed pickup order with a 4-digit code', async () => {
+test('creates a placed pickup order with its total', async () => {
   const fixture = await createPickupFixture(server, {
     qty: 3,
     priceKopecks: 19_600,
@@ -32,6 +32,13 @@ test('creates a placed pickup order with a 4-digit code', async () => {
   const order = orderSchema.parse(response.body);
   assert.equal(order.status, 'placed');
   assert.equal(order.totalKopecks, 58_800);
+});
+
+test('gives a pickup order a 4-digit code', async () => {
+  const fixture = await createPickupFixture(server);
+
+  const order = await createTestOrder(server, fixture);
+
   assert.match(order.pickupCode, /^\d{4}$/);
 });
 

@@ -101,7 +101,7 @@ for (const [title, path, expectedStatus, expectedCode] of [
     'ORDER_NOT_FOUND',
   ],
 ]) {
-  test(`answers ${title} with ${expectedStatus}`, async () => {
+  test(`returns ${expectedStatus} for ${title}`, async () => {
     const customer = await createTestCustomer(server);
 
     assertApiError(await customer.api.get(path), expectedStatus, expectedCode);

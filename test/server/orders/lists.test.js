@@ -57,6 +57,16 @@ test('lists the active orders for staff oldest first', async () => {
   ]);
 });
 
+test('lists all orders for staff newest first', async () => {
+  const { staff } = await createOrderHistory();
+
+  assert.deepEqual(await listStatuses(staff, '/staff/orders'), [
+    'placed',
+    'ready',
+    'completed',
+  ]);
+});
+
 test('filters the staff list by status', async () => {
   const { staff } = await createOrderHistory();
 

@@ -76,7 +76,7 @@ test('hides an inactive pharmacy from customers', async () => {
   assert.equal(await findListedPharmacy(pharmacy), undefined);
 });
 
-test('answers 304 until the list changes', async () => {
+test('returns 304 until the list changes', async () => {
   const response = await server.api.get('/pharmacies');
   assert.equal((await revalidatePharmacies(response)).status, 304);
 
@@ -126,7 +126,7 @@ test('shows a pharmacist only their own pharmacy', async () => {
   );
 });
 
-test('refuses the staff list to a POS terminal', async () => {
+test('denies the staff list to a POS terminal', async () => {
   const { api } = await createTestStaff(server, { role: 'pos' });
 
   assertApiError(await api.get('/staff/pharmacies'), 403, 'FORBIDDEN');

@@ -93,7 +93,7 @@ test('restores the usual hours on deletion', async () => {
   assert.deepEqual(await getPublicSpecialHours(pharmacy), []);
 });
 
-test('answers 404 to deleting unknown hours', async () => {
+test('returns 404 for deleting unknown hours', async () => {
   assertApiError(
     await admin.api.delete(`${PATH}/999999`),
     404,
@@ -165,7 +165,7 @@ for (const [method, path] of [
   ['PUT', PATH],
   ['DELETE', `${PATH}/1`],
 ]) {
-  test(`refuses ${method} ${path} to a pharmacist`, async () => {
+  test(`denies ${method} ${path} to a pharmacist`, async () => {
     const { api } = await createTestStaff(server, { role: 'pharmacist' });
 
     assertApiError(await api.sendRequest(method, path), 403, 'FORBIDDEN');

@@ -8,7 +8,7 @@ import { runConcurrently } from '../../support/runConcurrently.js';
 import { startServerForTest } from '../../support/setUpTestServer.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
-test('answers 503 when a statement times out', async testContext => {
+test('returns 503 when a statement times out', async testContext => {
   const server = await startServerForTest(testContext, {
     poolOptions: { statementTimeoutMs: 1000 },
   });
@@ -20,7 +20,7 @@ test('answers 503 when a statement times out', async testContext => {
   assertApiError(response, 503, 'SERVICE_UNAVAILABLE');
 });
 
-test('answers 503 without queueing when over 500 queries wait for a connection', async testContext => {
+test('returns 503 without queueing when over 500 queries wait for a connection', async testContext => {
   const server = await startServerForTest(testContext);
   const lock = await lockTable(server, 'service_area');
   const blockedQueries = runConcurrently(520, () =>
@@ -34,7 +34,7 @@ test('answers 503 without queueing when over 500 queries wait for a connection',
   assertApiError(response, 503, 'SERVICE_UNAVAILABLE');
 });
 
-test('answers 503 and keeps serving when a connection drops inside a transaction', async testContext => {
+test('returns 503 and keeps serving when a connection drops inside a transaction', async testContext => {
   const server = await startServerForTest(testContext);
   const lock = await lockTable(server, 'sessions');
   const pendingResponse = server.api.post('/auth/refresh', {

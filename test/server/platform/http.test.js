@@ -6,7 +6,7 @@ import { waitUntil } from '../../support/waitUntil.js';
 
 const server = await setUpTestServer();
 
-test('answers an unknown route with a JSON 404', async () => {
+test('returns a JSON 404 for an unknown route', async () => {
   assertApiError(await server.api.get('/unknown'), 404, 'NOT_FOUND');
 });
 
@@ -26,7 +26,23 @@ test('rejects a missing body as invalid input', async () => {
   );
 });
 
-test('answers in Russian for an unsupported language', async () => {
+test('names Content-Type when JSON is sent as a form', async () => {
+  const response = await server.api.post(
+    '/auth/request-code',
+    { email: 'anna@example.com' },
+    { 'Content-Type': 'application/x-www-form-urlencoded' },
+  );
+
+  assertApiError(response, 415, 'CONTENT_TYPE_UNSUPPORTED');
+});
+
+test('reports a number in a text field as invalid, not as missing', async () => {
+  const { body } = await server.api.post('/auth/request-code', { email: 42 });
+
+  assert.equal(body.error.message, 'Неверное значение в поле «email»');
+});
+
+test('responds in Russian for an unsupported language', async () => {
   const { body } = await server.api.get('/me', { 'Accept-Language': 'de' });
 
   assert.equal(body.error.message, 'Войдите, чтобы продолжить');
@@ -48,4 +64,10 @@ test('logs a request under the id that its response carries', async () => {
   );
 
   assert.equal(JSON.parse(logLine).route, '/health');
+});
+
+test('names the body when it is not an object', async () => {
+  const { body } = await server.api.post('/cart/quote', []);
+
+  assert.equal(body.error.message, 'Неверное значение в поле «body»');
 });

@@ -47,6 +47,19 @@ test('applies no resend delay after a code could not be mailed', async () => {
   );
 });
 
+test('counts no failed mail towards the limit of 15 codes for an email', async () => {
+  const email = generateEmail();
+  await runDuringMailOutage(async () => {
+    for (let attemptCount = 0; attemptCount < 15; attemptCount += 1) {
+      await server.api.post('/auth/request-code', { email });
+    }
+  });
+
+  const response = await server.api.post('/auth/request-code', { email });
+
+  assert.equal(response.status, 200);
+});
+
 test('delivers queued mail after the mail server returns', async () => {
   const email = await enqueueOrderMail();
   await runDuringMailOutage(server.runJobs);

@@ -36,7 +36,7 @@ test('shares its count with another limiter on the same database', async () => {
   );
 });
 
-test('refuses code request 1,001 from one IP address', async () => {
+test('rejects code request 1,001 from one IP address', async () => {
   await exhaustAddressLimit('/auth/request-code', '127.0.1.1', 1000);
 
   assertApiError(
@@ -46,7 +46,7 @@ test('refuses code request 1,001 from one IP address', async () => {
   );
 });
 
-test('refuses code check 3,001 from one IP address', async () => {
+test('rejects code check 3,001 from one IP address', async () => {
   await exhaustAddressLimit('/auth/verify', '127.0.1.2', 3000);
 
   assertApiError(

@@ -181,7 +181,7 @@ test('rejects a start after the stored end', async () => {
   );
 });
 
-test('answers 404 for a deleted promotion', async () => {
+test('returns 404 for a deleted promotion', async () => {
   const { body: promotion } = await postPromotion();
 
   await admin.api.delete(`/staff/promotions/${promotion.id}`);

@@ -34,6 +34,18 @@ test('changes only the given fields of an address', async () => {
   assert.deepEqual(body, { ...address, comment: 'Подъезд 2' });
 });
 
+test('keeps concurrent changes to different fields of an address', async () => {
+  const { customer, path } = await createAddressFixture();
+
+  await Promise.all([
+    customer.api.patch(path, { apartment: '7' }),
+    customer.api.patch(path, { comment: 'Подъезд 2' }),
+  ]);
+
+  const [address] = (await customer.api.get('/me/addresses')).body.items;
+  assert.deepEqual([address.apartment, address.comment], ['7', 'Подъезд 2']);
+});
+
 test('deletes an address', async () => {
   const { customer, path } = await createAddressFixture();
 

@@ -1,35 +1,19 @@
-import {
-  codeRequestSchema,
-  codeVerificationSchema,
-} from '@calendula/domain/schemas/auth.js';
+import { codeVerificationSchema } from '@calendula/domain/schemas/auth.js';
 import { parseInput } from '../../platform/errors.js';
 import { requireUser } from '../../platform/guards.js';
-import { getRequestLanguage } from '../../platform/translation.js';
-import { sendOneTimeCode } from '../auth/oneTimeCodes.js';
-import { findUser } from '../users/queries.js';
+import { createCodeRequestHandler } from '../auth/requests.js';
+import { getUser } from '../users/service.js';
 import { sendDeletionPage } from './page.js';
 import { deleteAccount } from './service.js';
 
 export function registerAccountDeletionRoutes(app, context) {
+  const handleCodeRequest = createCodeRequestHandler(context, 'deletion');
+
   async function addAccountEmail(request, response, next) {
-    const { email } = await findUser(context.pool, request.user.id);
+    const { email } = await getUser(context.pool, request.user.id);
 
     request.body = { ...request.body, email };
     next();
-  }
-
-  async function handleCodeRequest(request, response) {
-    const { email } = parseInput(codeRequestSchema, request.body);
-    const language = getRequestLanguage(request);
-
-    response.json(
-      await sendOneTimeCode(context, {
-        email,
-        purpose: 'deletion',
-        language,
-        ip: request.ip,
-      }),
-    );
   }
 
   async function handleConfirmation(request, response) {

@@ -1,15 +1,14 @@
 import { rm } from 'node:fs/promises';
 import { runInTransaction } from '../../platform/database.js';
 import { getUserMediaDirectory } from '../../platform/media.js';
+import { deleteStoredEventsOfUser } from '../../platform/realtime.js';
 import { translateText } from '../../platform/translation.js';
 import { deleteCodesOfEmail } from '../auth/codeQueries.js';
 import { consumeOneTimeCode } from '../auth/oneTimeCodes.js';
-import { lockCardOfUser } from '../loyalty/cards.js';
-import {
-  anonymizeOrders,
-  cancelActiveOrders,
-  hasActiveOrders,
-} from '../orders/erasure.js';
+import { lockCardOfUser } from '../loyalty/cardQueries.js';
+import { hasActiveOrders } from '../orders/readQueries.js';
+import { cancelActiveOrders } from '../orders/service.js';
+import { anonymizeOrders } from '../orders/writeQueries.js';
 import { deleteUser, findUserByEmail } from '../users/queries.js';
 
 /** Returns false, and changes nothing, if the user has an active order. */
@@ -21,6 +20,7 @@ async function eraseUser(client, { id: userId, email }) {
 
   await anonymizeOrders(client, userId);
   await deleteCodesOfEmail(client, email);
+  await deleteStoredEventsOfUser(client, userId);
   // Every other table with a customer's data cascades from users.
   await deleteUser(client, userId);
   return true;

@@ -1,7 +1,7 @@
 import { getLoyaltyTier } from '@calendula/domain/bonuses.js';
 import { DEFAULT_LANGUAGE } from '@calendula/domain/schemas/users.js';
 import { createErrorResponse } from '../../platform/errorResponses.js';
-import { createUnauthorizedError } from '../../platform/guards.js';
+import { assertAuthenticated } from '../../platform/guards.js';
 import { listSocketRooms } from '../../platform/realtime.js';
 import { calculateSha256 } from '../../platform/secrets.js';
 import { findSessionByAccessToken } from './sessionQueries.js';
@@ -38,9 +38,7 @@ async function authenticateToken(context, { token, isRoleNeeded }) {
     staff = await findStaffAccount(context.pool, user.id);
   }
 
-  if (!user && !staff) {
-    throw createUnauthorizedError();
-  }
+  assertAuthenticated(user ?? staff);
   return { user, staff };
 }
 
@@ -67,11 +65,8 @@ export function registerSocketAuthentication(io, context) {
     const { token } = socket.handshake.auth;
 
     try {
-      if (typeof token !== 'string') {
-        throw createUnauthorizedError();
-      }
       socket.data = await authenticateToken(context, {
-        token,
+        token: typeof token === 'string' ? token : '',
         isRoleNeeded: true,
       });
       next();

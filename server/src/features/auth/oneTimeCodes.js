@@ -96,8 +96,9 @@ export async function sendOneTimeCode(
     throw await createResendError(pool, { email, purpose, resendCutoff });
   }
 
-  await rateLimiter.countAttempt(REQUESTS_BY_EMAIL, email);
   await mailCode(context, { email, purpose, code, language });
+  // Only mailed codes count, so that retries during an SMTP outage lock nobody out.
+  await rateLimiter.countAttempt(REQUESTS_BY_EMAIL, email);
   return { resendAfterSeconds: ONE_TIME_CODE_RESEND_SECONDS };
 }
 

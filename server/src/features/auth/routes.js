@@ -1,5 +1,4 @@
 import {
-  codeRequestSchema,
   codeVerificationSchema,
   refreshRequestSchema,
 } from '@calendula/domain/schemas/auth.js';
@@ -7,23 +6,11 @@ import { parseInput } from '../../platform/errors.js';
 import { requireUser } from '../../platform/guards.js';
 import { getRequestLanguage } from '../../platform/translation.js';
 import { createAuthenticator } from './authentication.js';
-import { sendOneTimeCode } from './oneTimeCodes.js';
+import { createCodeRequestHandler } from './requests.js';
 import { refreshSession, signIn, signOut } from './sessions.js';
 
 export function registerAuthRoutes(app, context) {
-  app.post('/auth/request-code', async (request, response) => {
-    const { email } = parseInput(codeRequestSchema, request.body);
-    const language = getRequestLanguage(request);
-
-    response.json(
-      await sendOneTimeCode(context, {
-        email,
-        purpose: 'signIn',
-        language,
-        ip: request.ip,
-      }),
-    );
-  });
+  app.post('/auth/request-code', createCodeRequestHandler(context, 'signIn'));
 
   app.post('/auth/verify', async (request, response) => {
     const { email, code } = parseInput(codeVerificationSchema, request.body);

@@ -4,7 +4,7 @@ import {
   MS_PER_HOUR,
 } from '@calendula/domain/moscowTime.js';
 import { runInTransaction } from '../../platform/database.js';
-import { createUnauthorizedError } from '../../platform/guards.js';
+import { assertAuthenticated } from '../../platform/guards.js';
 import { calculateSha256, generateToken } from '../../platform/secrets.js';
 import { ensureCard } from '../loyalty/cards.js';
 import { findUser, upsertUser } from '../users/queries.js';
@@ -74,9 +74,7 @@ export function refreshSession({ pool, clock }, refreshToken) {
       now,
       expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS),
     });
-    if (!session) {
-      throw createUnauthorizedError();
-    }
+    assertAuthenticated(session);
 
     await retireOtherTokenPairs(client, refreshTokenHash);
     return issueTokens(client, session.id, now);

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { addMilliseconds, MS_PER_DAY } from '@calendula/domain/moscowTime.js';
 import { ATTACHMENT_PATH_PREFIX } from '@calendula/domain/schemas/chat.js';
 import { runInTransaction } from '../../platform/database.js';
-import { assertFound } from '../../platform/errors.js';
+import { ApiError, assertFound } from '../../platform/errors.js';
 import {
   encodeImage,
   getUserMediaDirectory,
@@ -11,7 +11,6 @@ import {
 } from '../../platform/media.js';
 import {
   clearAttachmentExpiry,
-  deleteNextExpiredAttachment,
   findAttachment,
   insertAttachment,
 } from './attachmentQueries.js';
@@ -82,23 +81,23 @@ export async function readAttachment(
     'ATTACHMENT_NOT_FOUND',
   );
 
-  return readFile(getAttachmentFilePath(config, attachment, size));
+  try {
+    return await readFile(getAttachmentFilePath(config, attachment, size));
+  } catch (error) {
+    // The purge job or an account deletion may remove the file after the query.
+    throw error.code === 'ENOENT'
+      ? new ApiError(
+          404,
+          'ATTACHMENT_NOT_FOUND',
+          `Attachment ${attachmentId} has no file`,
+        )
+      : error;
+  }
 }
 
-/** Deletes one upload that no message has used. Returns null if there is none. */
-export function purgeNextAttachment({ pool, config, clock }) {
-  return runInTransaction(pool, async client => {
-    const attachment = await deleteNextExpiredAttachment(
-      client,
-      clock.getNow(),
-    );
-    if (attachment) {
-      await rm(getAttachmentDirectory(config, attachment), {
-        recursive: true,
-        force: true,
-      });
-    }
-
-    return attachment;
+export function deleteAttachmentFiles(config, attachment) {
+  return rm(getAttachmentDirectory(config, attachment), {
+    recursive: true,
+    force: true,
   });
 }

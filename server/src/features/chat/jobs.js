@@ -1,12 +1,12 @@
 import { MS_PER_HOUR } from '@calendula/domain/moscowTime.js';
-import { drainQueue } from '../../platform/jobs.js';
-import { purgeNextAttachment } from './attachments.js';
+import { createQueueJob } from '../../platform/jobs.js';
+import { deleteNextExpiredAttachment } from './attachmentQueries.js';
+import { deleteAttachmentFiles } from './attachments.js';
 
-export const chatJobs = [
-  {
-    name: 'attachmentPurge',
-    intervalMs: MS_PER_HOUR,
-    run: (context, signal) =>
-      drainQueue(signal, () => purgeNextAttachment(context)),
-  },
-];
+export const attachmentPurgeJob = createQueueJob({
+  name: 'attachmentPurge',
+  intervalMs: MS_PER_HOUR,
+  claimItem: deleteNextExpiredAttachment,
+  processItem: (client, attachment, { config }) =>
+    deleteAttachmentFiles(config, attachment),
+});

@@ -2,7 +2,7 @@ import { messageInputSchema } from '@calendula/domain/schemas/chat.js';
 import { DEFAULT_LANGUAGE } from '@calendula/domain/schemas/users.js';
 import { createErrorResponse } from '../../platform/errorResponses.js';
 import { ApiError, parseInput } from '../../platform/errors.js';
-import { createUnauthorizedError } from '../../platform/guards.js';
+import { assertAuthenticated } from '../../platform/guards.js';
 import { calculateSha256 } from '../../platform/secrets.js';
 import { findSessionByAccessToken } from '../auth/sessionQueries.js';
 import { findUser } from '../users/queries.js';
@@ -25,11 +25,7 @@ async function authenticateSender({ pool, clock }, socket) {
     accessTokenHash: calculateSha256(socket.handshake.auth.token),
     now: clock.getNow(),
   });
-  const user = session && (await findUser(pool, session.userId));
-  if (!user) {
-    throw createUnauthorizedError();
-  }
-  return user;
+  return assertAuthenticated(session && (await findUser(pool, session.userId)));
 }
 
 function createErrorAck({ logger }, error, language = DEFAULT_LANGUAGE) {

@@ -11,7 +11,10 @@ const GUEST_LIMIT = {
   windowSeconds: 600,
 };
 
-/** Counts unknown codes only. Past the limit a valid code is refused too, or it would be revealed. */
+/**
+ * Counts each unknown code once, since a cart sends its code with every quote.
+ * Past the limit a valid code is rejected too, or the response would reveal it.
+ */
 export async function limitCouponGuesses(
   { pool, rateLimiter },
   { code, userId, ip },
@@ -24,6 +27,6 @@ export async function limitCouponGuesses(
   if (await findCoupon(pool, { code, userId })) {
     await rateLimiter.assertAttemptsRemain(limit, subject);
   } else {
-    await rateLimiter.countAttempt(limit, subject);
+    await rateLimiter.countDistinctAttempt(limit, subject, code);
   }
 }

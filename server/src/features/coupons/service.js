@@ -2,21 +2,24 @@ import { couponInputSchema } from '@calendula/domain/schemas/coupons.js';
 import { recordStaffAction } from '../../platform/audit.js';
 import { runInTransaction } from '../../platform/database.js';
 import { ApiError, assertFound, parseInput } from '../../platform/errors.js';
+import { resolveOwnerId } from '../users/service.js';
 import {
   deleteCoupon,
   findStaffCoupon,
   insertCoupon,
   lockCoupon,
-  resolveOwnerId,
   updateCoupon,
 } from './staffQueries.js';
+
+// Staff actions hold a coupon's id: its code may name the owner, and they outlive the account.
 
 export function createCoupon({ pool, clock }, { coupon, staff }) {
   const { code } = coupon;
 
   return runInTransaction(pool, async client => {
     const userId = await resolveOwnerId(client, coupon.cardBarcode);
-    if (!(await insertCoupon(client, { ...coupon, userId }))) {
+    const insertedCoupon = await insertCoupon(client, { ...coupon, userId });
+    if (!insertedCoupon) {
       throw new ApiError(
         409,
         'COUPON_CODE_TAKEN',
@@ -27,7 +30,7 @@ export function createCoupon({ pool, clock }, { coupon, staff }) {
     await recordStaffAction(client, {
       staff,
       action: 'coupon.create',
-      entityId: code,
+      entityId: insertedCoupon.id,
       now: clock.getNow(),
     });
     return findStaffCoupon(client, code);
@@ -52,7 +55,7 @@ export function changeCoupon({ pool, clock }, { code, changes, staff }) {
     await recordStaffAction(client, {
       staff,
       action: 'coupon.update',
-      entityId: code,
+      entityId: storedCoupon.id,
       now: clock.getNow(),
     });
     return findStaffCoupon(client, code);
@@ -70,7 +73,7 @@ export function removeCoupon({ pool, clock }, { code, staff }) {
     await recordStaffAction(client, {
       staff,
       action: 'coupon.delete',
-      entityId: code,
+      entityId: coupon.id,
       now: clock.getNow(),
     });
     return coupon;

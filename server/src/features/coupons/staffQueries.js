@@ -1,9 +1,9 @@
 import { queryRow, queryRows } from '../../platform/database.js';
-import { assertFound } from '../../platform/errors.js';
 import { COUPON_COLUMNS } from './queries.js';
 
 const SELECT_COUPONS = `
   SELECT position::text AS id, ${COUPON_COLUMNS}, listed, loyalty_cards.barcode AS "cardBarcode",
+         EXISTS (SELECT FROM coupon_redemptions WHERE coupon_code = code) AS used,
          (SELECT count(*) FROM coupon_redemptions WHERE coupon_code = code) AS "redemptionCount"
   FROM coupons
   LEFT JOIN loyalty_cards USING (user_id)`;
@@ -51,7 +51,7 @@ export function insertCoupon(client, coupon) {
     `INSERT INTO coupons (code, title, discount_type, value, min_total_kopecks, valid_until, listed, user_id)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
      ON CONFLICT (code) DO NOTHING
-     RETURNING code`,
+     RETURNING position::text AS id`,
     toCouponParameters(coupon),
   );
 }
@@ -69,18 +69,4 @@ export async function updateCoupon(client, coupon) {
 
 export async function deleteCoupon(client, code) {
   await queryRows(client, 'DELETE FROM coupons WHERE code = $1', [code]);
-}
-
-/** Returns null for a general coupon, which has no `cardBarcode`. */
-export async function resolveOwnerId(client, cardBarcode) {
-  if (!cardBarcode) {
-    return null;
-  }
-
-  const card = await queryRow(
-    client,
-    'SELECT user_id AS "userId" FROM loyalty_cards WHERE barcode = $1',
-    [cardBarcode],
-  );
-  return assertFound(card, 'CARD_NOT_FOUND').userId;
 }

@@ -2,7 +2,8 @@ import { getMoscowDate } from '@calendula/domain/moscowTime.js';
 import { recordStaffAction } from '../../platform/audit.js';
 import { runInTransaction } from '../../platform/database.js';
 import { ApiError } from '../../platform/errors.js';
-import { lockCardByBarcode } from './cards.js';
+import { lockCardByBarcode } from './cardQueries.js';
+import { assertCardFound } from './cards.js';
 import { findTransaction, findTransactionByKey } from './historyQueries.js';
 import { creditBonuses, debitBonuses } from './ledger.js';
 import { getBonusBalance } from './ledgerQueries.js';
@@ -46,7 +47,7 @@ async function applyAdjustment(client, { expiresAt, staff, ...adjustment }) {
 /** Credits or debits a card, and returns the transaction with the card's `balance`. */
 export function adjustBalance({ pool, clock }, { barcode, ...input }) {
   return runInTransaction(pool, async client => {
-    const card = await lockCardByBarcode(client, barcode);
+    const card = assertCardFound(await lockCardByBarcode(client, barcode));
     const adjustment = { ...input, cardId: card.id, now: clock.getNow() };
 
     const transaction =

@@ -1,7 +1,7 @@
 import { runInTransaction } from '../../platform/database.js';
 import { createPage } from '../../platform/paging.js';
 import { translateText } from '../../platform/translation.js';
-import { lockCardOfUser } from './cards.js';
+import { lockCardOfUser } from './cardQueries.js';
 import { hasExpiredLots } from './expiryQueries.js';
 import { listTransactions } from './historyQueries.js';
 import { expireLots } from './ledgerQueries.js';

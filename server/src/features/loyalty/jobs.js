@@ -1,7 +1,6 @@
 import { sumBonusAmounts } from '@calendula/domain/bonuses.js';
-import { MS_PER_MINUTE } from '@calendula/domain/moscowTime.js';
-import { runInTransaction } from '../../platform/database.js';
-import { drainQueue } from '../../platform/jobs.js';
+import { MS_PER_MINUTE, toMoscowMoment } from '@calendula/domain/moscowTime.js';
+import { createQueueJob } from '../../platform/jobs.js';
 import { enqueueMail } from '../../platform/mailOutbox.js';
 import {
   claimCardToWarn,
@@ -10,7 +9,16 @@ import {
 } from './expiryQueries.js';
 import { expireLots } from './ledgerQueries.js';
 
-async function warnCardOwner(client, card, now) {
+// A warning becomes due at Moscow midnight, when a mail notification would disturb the customer.
+const FIRST_WARNING_HOUR = 10;
+
+function claimCardInDaytime(client, now) {
+  return toMoscowMoment(now).hour() >= FIRST_WARNING_HOUR
+    ? claimCardToWarn(client, now)
+    : null;
+}
+
+async function warnCardOwner(client, card, { now }) {
   // Empty if another process warned the owner just before this one got the card's lock.
   const lots = await markLotsWarned(client, { cardId: card.id, now });
   if (lots.length === 0 || !card.bonusMailEnabled) {
@@ -25,38 +33,23 @@ async function warnCardOwner(client, card, now) {
       firstDate: lots[0].expiresAt,
       lastDate: lots.at(-1).expiresAt,
     },
+    isBulk: true,
     now,
   });
 }
 
-function createCardJob({ name, claimCard, processCard }) {
-  return {
-    name,
-    intervalMs: MS_PER_MINUTE,
-    run: ({ pool, clock }, signal) =>
-      drainQueue(signal, () =>
-        runInTransaction(pool, async client => {
-          const now = clock.getNow();
-          const card = await claimCard(client, now);
-          if (card) {
-            await processCard(client, card, now);
-          }
-          return card;
-        }),
-      ),
-  };
-}
-
 export const loyaltyJobs = [
-  createCardJob({
+  createQueueJob({
     name: 'bonusExpiry',
-    claimCard: claimCardWithExpiredLots,
-    processCard: (client, card, now) =>
+    intervalMs: MS_PER_MINUTE,
+    claimItem: claimCardWithExpiredLots,
+    processItem: (client, card, { now }) =>
       expireLots(client, { cardId: card.id, now }),
   }),
-  createCardJob({
+  createQueueJob({
     name: 'bonusExpiryWarning',
-    claimCard: claimCardToWarn,
-    processCard: warnCardOwner,
+    intervalMs: MS_PER_MINUTE,
+    claimItem: claimCardInDaytime,
+    processItem: warnCardOwner,
   }),
 ];

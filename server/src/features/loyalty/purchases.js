@@ -4,7 +4,8 @@ import { runInTransaction } from '../../platform/database.js';
 import { ApiError, assertFound } from '../../platform/errors.js';
 import { canAccessPharmacy } from '../../platform/guards.js';
 import { findPharmacyIdByCode } from '../pharmacies/queries.js';
-import { lockCardByBarcode } from './cards.js';
+import { lockCardByBarcode } from './cardQueries.js';
+import { assertCardFound } from './cards.js';
 import { accrueBonuses, spendBonuses } from './ledger.js';
 import { getBonusBalance } from './ledgerQueries.js';
 import { findPurchase, insertPurchase } from './purchaseQueries.js';
@@ -89,7 +90,7 @@ async function applyReceipt(client, receipt) {
 export function recordPurchase({ pool, clock }, { barcode, ...receipt }) {
   return runInTransaction(pool, async client => {
     const pharmacyId = await resolvePharmacyId(client, receipt);
-    const card = await lockCardByBarcode(client, barcode);
+    const card = assertCardFound(await lockCardByBarcode(client, barcode));
 
     return applyReceipt(client, {
       ...receipt,

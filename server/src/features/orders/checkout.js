@@ -5,11 +5,11 @@ import {
 import { isProfileComplete } from '@calendula/domain/schemas/users.js';
 import { runInTransaction } from '../../platform/database.js';
 import { ApiError } from '../../platform/errors.js';
-import { createUnauthorizedError } from '../../platform/guards.js';
+import { assertAuthenticated } from '../../platform/guards.js';
 import { generateDigits } from '../../platform/secrets.js';
 import { quoteCart } from '../cart/quotes.js';
 import { redeemCoupon } from '../coupons/queries.js';
-import { lockCardOfUser } from '../loyalty/cards.js';
+import { lockCardOfUser } from '../loyalty/cardQueries.js';
 import { spendBonuses } from '../loyalty/ledger.js';
 import { reserveStock } from '../stock/reservations.js';
 import { emitOrderStatus } from './notifications.js';
@@ -111,9 +111,7 @@ export async function placeOrder(
 ) {
   const { orderId, isNew } = await runInTransaction(pool, async client => {
     // The lock makes a concurrent retry wait, and then find the first request's order.
-    if (!(await lockCardOfUser(client, user.id))) {
-      throw createUnauthorizedError();
-    }
+    assertAuthenticated(await lockCardOfUser(client, user.id));
 
     const { existingOrderId, ...customer } = await getCheckoutState(client, {
       userId: user.id,

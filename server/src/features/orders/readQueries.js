@@ -93,3 +93,13 @@ export function getCheckoutState(client, { userId, idempotencyKey }) {
     [userId, idempotencyKey],
   );
 }
+
+export async function hasActiveOrders(client, userId) {
+  return Boolean(
+    await queryRow(
+      client,
+      'SELECT id FROM orders WHERE user_id = $1 AND active LIMIT 1',
+      [userId],
+    ),
+  );
+}

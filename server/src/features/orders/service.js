@@ -4,7 +4,7 @@ import { createPage } from '../../platform/paging.js';
 import { emitOrderStatus } from './notifications.js';
 import { findOrder, listOrders } from './readQueries.js';
 import { applyTransition } from './transitions.js';
-import { lockOrder } from './writeQueries.js';
+import { claimActiveOrder, lockOrder } from './writeQueries.js';
 
 /** An order for which `isVisible(order)` is false is a 404, like one that does not exist. */
 function assertVisible(order, isVisible) {
@@ -57,4 +57,19 @@ export function changeOrderStatus(context, { orderId, isVisible, change }) {
     async client => assertVisible(await lockOrder(client, orderId), isVisible),
     change,
   );
+}
+
+export async function cancelActiveOrders(context, { userId, reason }) {
+  let cancelledOrder;
+  do {
+    cancelledOrder = await transitionClaimedOrder(
+      context,
+      client => claimActiveOrder(client, userId),
+      {
+        status: 'cancelled',
+        actor: 'system',
+        reason,
+      },
+    );
+  } while (cancelledOrder);
 }

@@ -39,15 +39,18 @@ export function registerOrderStaffRoutes(app, context) {
 
   app.get('/staff/orders', guard, async (request, response) => {
     const { staff } = request;
-    const { query, status, pharmacyId, active, ...paging } = parseInput(
+    const { query, status, pharmacyId, active, sort, ...paging } = parseInput(
       staffOrderListQuerySchema,
       request.query,
     );
+    // An active status implies `active`, which selects the small partial indexes.
+    const isActive =
+      active ?? (ACTIVE_ORDER_STATUSES.includes(status) || undefined);
 
     const page = await getOrderPage(pool, {
       ...paging,
-      // An active status implies `active`, which selects the small partial indexes.
-      active: active ?? (ACTIVE_ORDER_STATUSES.includes(status) || undefined),
+      active: isActive,
+      sort: sort ?? (isActive ? 'oldest' : 'newest'),
       filters: {
         status,
         pharmacyId: staff.isChainWide ? pharmacyId : staff.pharmacyId,

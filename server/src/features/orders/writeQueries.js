@@ -119,3 +119,24 @@ export async function updateOrderStatus(
     [orderId, status, actor, staffId, readyUntil, reason, now],
   );
 }
+
+export function claimActiveOrder(client, userId) {
+  return queryRow(
+    client,
+    'SELECT id FROM orders WHERE user_id = $1 AND active LIMIT 1 FOR NO KEY UPDATE',
+    [userId],
+  );
+}
+
+/** A coupon's code and a cancellation reason are free text that may name the customer. */
+export async function anonymizeOrders(client, userId) {
+  await queryRows(
+    client,
+    `UPDATE orders
+     SET user_id = NULL, idempotency_key = NULL, customer_name = NULL, customer_phone = NULL,
+         address_id = NULL, address = NULL, pickup_code = NULL, coupon_code = NULL,
+         cancellation_reason = NULL
+     WHERE user_id = $1`,
+    [userId],
+  );
+}

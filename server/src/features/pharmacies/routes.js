@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { getActivePharmaciesJson, getServiceArea } from './queries.js';
 
-// These bodies are large and rarely change. Express answers 304 when the ETag matches.
+// These bodies are large and rarely change. Express returns 304 when the ETag matches.
 function sendCacheableJson(response, json) {
   response
     .set({ 'Cache-Control': 'no-cache', ETag: `"${hash('sha1', json)}"` })

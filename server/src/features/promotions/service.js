@@ -2,6 +2,7 @@ import { promotionInputSchema } from '@calendula/domain/schemas/promotions.js';
 import { recordStaffAction } from '../../platform/audit.js';
 import { runInTransaction } from '../../platform/database.js';
 import { ApiError, assertFound, parseInput } from '../../platform/errors.js';
+import { resolveOwnerId } from '../users/service.js';
 import {
   deletePromotion,
   findProductIds,
@@ -10,7 +11,6 @@ import {
   listPromotionProducts,
   lockPromotion,
   replacePromotionProducts,
-  resolveOwnerId,
   updatePromotion,
 } from './staffQueries.js';
 
@@ -45,10 +45,12 @@ export async function getStaffPromotion(client, promotionId) {
     await findStaffPromotion(client, promotionId),
     'PROMOTION_NOT_FOUND',
   );
+  const products = await listPromotionProducts(client, promotionId);
 
   return {
     ...promotion,
-    products: await listPromotionProducts(client, promotionId),
+    productIds: products.map(product => product.productId),
+    products,
   };
 }
 

@@ -1,5 +1,4 @@
 import { queryRow, queryRows } from '../../platform/database.js';
-import { assertFound } from '../../platform/errors.js';
 import { PROMOTION_COLUMNS } from './queries.js';
 
 const SELECT_PROMOTIONS = `
@@ -118,18 +117,4 @@ export async function deletePromotion(client, promotionId) {
   await queryRows(client, 'DELETE FROM promotions WHERE id = $1', [
     promotionId,
   ]);
-}
-
-/** Returns null for a general promotion, which has no `cardBarcode`. */
-export async function resolveOwnerId(client, cardBarcode) {
-  if (!cardBarcode) {
-    return null;
-  }
-
-  const card = await queryRow(
-    client,
-    'SELECT user_id AS "userId" FROM loyalty_cards WHERE barcode = $1',
-    [cardBarcode],
-  );
-  return assertFound(card, 'CARD_NOT_FOUND').userId;
 }

@@ -1,4 +1,5 @@
 import { queryRow, queryRows } from '../../platform/database.js';
+import { assertAuthenticated } from '../../platform/guards.js';
 
 export function findUser(client, userId) {
   return queryRow(
@@ -31,11 +32,30 @@ export async function upsertUser(client, { email, language, now }) {
   return id;
 }
 
+/** Throws a 401 if the account was deleted after the request was authenticated. */
 export async function lockUser(client, userId) {
-  await queryRows(
+  assertAuthenticated(
+    await queryRow(
+      client,
+      'SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE',
+      [userId],
+    ),
+  );
+}
+
+/**
+ * Keeps the card's owner from being deleted until the transaction ends. Skips an owner whose
+ * deletion has begun, since that deletion may be waiting for a row that the caller has locked.
+ */
+export function lockCardOwner(client, cardBarcode) {
+  return queryRow(
     client,
-    'SELECT id FROM users WHERE id = $1 FOR NO KEY UPDATE',
-    [userId],
+    `SELECT users.id
+     FROM users
+     JOIN loyalty_cards ON loyalty_cards.user_id = users.id
+     WHERE barcode = $1
+     FOR KEY SHARE OF users SKIP LOCKED`,
+    [cardBarcode],
   );
 }
 

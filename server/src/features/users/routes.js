@@ -8,8 +8,12 @@ import { assertFound, parseInput } from '../../platform/errors.js';
 import { requireUser } from '../../platform/guards.js';
 import { deleteAddress, listAddresses } from './addressQueries.js';
 import { createPrivacyPageHandler } from './privacyPage.js';
-import { findUser } from './queries.js';
-import { addAddress, changeAddress, updateProfile } from './service.js';
+import {
+  addAddress,
+  changeAddress,
+  getUser,
+  updateProfile,
+} from './service.js';
 
 export function registerUserRoutes(app, context) {
   const { pool } = context;
@@ -17,7 +21,7 @@ export function registerUserRoutes(app, context) {
   app.get('/privacy', createPrivacyPageHandler(context.config));
 
   app.get('/me', requireUser, async ({ user }, response) => {
-    response.json(await findUser(pool, user.id));
+    response.json(await getUser(pool, user.id));
   });
 
   app.patch('/me', requireUser, async ({ user, body }, response) => {

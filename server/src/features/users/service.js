@@ -1,6 +1,7 @@
 import { MAX_ADDRESS_COUNT } from '@calendula/domain/schemas/users.js';
 import { runInTransaction } from '../../platform/database.js';
 import { ApiError, assertFound } from '../../platform/errors.js';
+import { assertAuthenticated } from '../../platform/guards.js';
 import {
   findAddress,
   insertAddress,
@@ -10,9 +11,22 @@ import {
 import {
   findActivePharmacyId,
   findUser,
+  lockCardOwner,
   lockUser,
   updateUser,
 } from './queries.js';
+
+/** Throws a 401 if the account was deleted after the request was authenticated. */
+export async function getUser(client, userId) {
+  return assertAuthenticated(await findUser(client, userId));
+}
+
+/** Returns the owner of a personal coupon or offer, and null for a general one, which has no `cardBarcode`. */
+export async function resolveOwnerId(client, cardBarcode) {
+  return cardBarcode
+    ? assertFound(await lockCardOwner(client, cardBarcode), 'CARD_NOT_FOUND').id
+    : null;
+}
 
 export async function updateProfile({ pool, clock }, { userId, changes }) {
   if (changes.favoritePharmacyId) {
@@ -23,7 +37,7 @@ export async function updateProfile({ pool, clock }, { userId, changes }) {
   }
 
   await updateUser(pool, { userId, changes, now: clock.getNow() });
-  return findUser(pool, userId);
+  return getUser(pool, userId);
 }
 
 export function addAddress({ pool }, { userId, address }) {
@@ -52,11 +66,14 @@ export async function getAddress(client, { userId, addressId }) {
   );
 }
 
-export async function changeAddress({ pool }, { userId, addressId, changes }) {
-  const address = await getAddress(pool, { userId, addressId });
+export function changeAddress({ pool }, { userId, addressId, changes }) {
+  return runInTransaction(pool, async client => {
+    await lockUser(client, userId);
+    const address = await getAddress(client, { userId, addressId });
 
-  return assertFound(
-    await updateAddress(pool, { ...address, ...changes }),
-    'ADDRESS_NOT_FOUND',
-  );
+    return assertFound(
+      await updateAddress(client, { ...address, ...changes }),
+      'ADDRESS_NOT_FOUND',
+    );
+  });
 }
