@@ -3,12 +3,14 @@ CREATE TABLE mail_outbox (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   template text NOT NULL,
   parameters jsonb NOT NULL,
+  -- Bulk mail is sent only when no other mail is due.
+  is_bulk boolean NOT NULL DEFAULT false,
   attempt_count integer NOT NULL DEFAULT 0,
   next_attempt_at timestamptz NOT NULL,
   created_at timestamptz NOT NULL
 );
 
-CREATE INDEX ON mail_outbox (next_attempt_at, id);
+CREATE INDEX ON mail_outbox (is_bulk, next_attempt_at, id);
 CREATE INDEX ON mail_outbox (user_id);
 
 CREATE TABLE staff_actions (
