@@ -6,7 +6,7 @@ export function auditPage() {
   const MIN_TARGET_SIZE = 44;
   const MIN_CONTRAST_RATIO = 4.5;
   // A longer word may be wider than any column.
-  const WORD_PATTERN = /(?<![\p{L}\d])[\p{L}\d]{2,16}(?![\p{L}\d])/gu;
+  const WORD_PATTERN = /(?<![\p{L}\d])[\p{L}\d]{2,18}(?![\p{L}\d])/gu;
   const CONTROL_SELECTOR =
     'button, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=link]';
 

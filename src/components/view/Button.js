@@ -29,6 +29,7 @@ export default function Button({
       style={[
         styles.button,
         styles[size],
+        Boolean(value) && styles.withValue,
         variant === 'text' && styles.unpadded,
         { backgroundColor: colors[background] },
         style,
@@ -45,7 +46,7 @@ export default function Button({
         variant={textVariant}
         weight="bold"
         color={foreground}
-        style={value ? styles.leadingLabel : styles.centeredLabel}
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -71,6 +72,11 @@ const styles = StyleSheet.create({
   large: { minHeight: sizes.button, paddingHorizontal: spacing.lg },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   unpadded: { paddingHorizontal: 0 },
-  centeredLabel: { flexShrink: 1, textAlign: 'center' },
-  leadingLabel: { flex: 1 },
+  label: { flexShrink: 1, textAlign: 'center' },
+  withValue: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    rowGap: 0,
+  },
 });

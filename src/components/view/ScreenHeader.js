@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import { colors } from '../../styles/colors';
 import { sizes, spacing } from '../../styles/layout';
 import AppText from './AppText';
@@ -23,6 +24,7 @@ export default function ScreenHeader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <View style={[styles.header, { paddingTop: insets.top }, style]}>
@@ -39,7 +41,7 @@ export default function ScreenHeader({
         <View style={styles.titles}>
           <AppText
             role="heading"
-            variant={subtitle ? 'heading' : 'title'}
+            variant={subtitle || isNarrow ? 'heading' : 'title'}
             numberOfLines={1}
           >
             {title}

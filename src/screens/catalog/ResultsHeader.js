@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginTop: -spacing.sm,
   },
-  count: { flex: 1 },
+  count: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import Button from '../../components/view/Button';
 import StickyFooter from '../../components/view/StickyFooter';
+import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import useWrite from '../../hooks/useWrite';
 import { repeatOrder } from '../../redux/thunks/cartThunks';
 import { spacing } from '../../styles/layout';
@@ -11,6 +12,7 @@ import { showToast } from '../../utils/showToast';
 
 export default function OrderFooter({ order }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const navigation = useNavigation();
   const dispatch = useDispatch();
 
@@ -44,14 +46,14 @@ export default function OrderFooter({ order }) {
       <View style={styles.row}>
         <Button
           variant="secondary"
-          icon="chat-processing-outline"
+          icon={!isNarrow && 'chat-processing-outline'}
           label={t('orders.openChat')}
           style={styles.button}
           onPress={() => navigation.navigate('Chat')}
         />
         <Button
           variant="secondary"
-          icon="refresh"
+          icon={!isNarrow && 'refresh'}
           label={t('orders.repeat.action')}
           isLoading={isPending}
           style={styles.button}

@@ -30,7 +30,6 @@ export default function AboutScreen() {
         <ListCard>
           <ListRow
             role="link"
-            icon="shield-lock-outline"
             title={t('profile.about.privacyPolicy')}
             onPress={openPrivacyPolicy}
           />
