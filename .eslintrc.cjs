@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 // A server feature imports only from the layers above its own.
 const SERVER_FEATURE_LAYERS = [
   ['users', 'pharmacies', 'products'],
@@ -31,6 +33,42 @@ const BROWSER_GLOBALS = [
   'structuredClone',
 ];
 
+// Code that works in a browser and in Jest, but not on a phone.
+const BROWSER_ONLY_SYNTAX = [
+  {
+    selector:
+      'ObjectExpression > Property[key.name=/^font(Size|Style|Weight)$/]',
+    message:
+      'Use src/styles/typography: Android maps no fontWeight to a bundled font.',
+  },
+  {
+    selector:
+      'Property[key.name=/^(whiteSpace|wordBreak|overflowWrap|textOverflow|overflow[XY]|grid[A-Z].*)$/], Property[key.name="position"][value.value=/^(fixed|sticky)$/]',
+    message: 'React Native has no such style.',
+  },
+  {
+    // Without types, react/jsx-no-leaked-render would also reject every boolean.
+    selector: ['left.name', 'left.property.name']
+      .map(
+        name =>
+          `:matches(JSXElement, JSXFragment) > JSXExpressionContainer > LogicalExpression[operator="&&"][${name}=/^(?!is|has)(.*[a-z](?=[A-Z]))?([Aa]mount|[Bb]alance|[Cc]ount|[Ii]ndex|Kopecks|[Ll]ength|Meters|[Pp]ercent|[Qq]ty)$/]`,
+      )
+      .join(', '),
+    message:
+      'Compare the number: a 0 would be rendered as text outside <Text>.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name="ActivityIndicator"] > JSXAttribute[name.name="aria-label"]',
+    message: 'ActivityIndicator ignores aria-label. Wrap it in LoadingRegion.',
+  },
+  {
+    selector:
+      'MemberExpression:matches([object.name="Intl"][property.name=/^(DisplayNames|ListFormat|RelativeTimeFormat|Segmenter)$/], [object.name="AbortSignal"], [property.name="absoluteFillObject"])',
+    message: 'Hermes or React Native does not provide this API.',
+  },
+];
+
 const APP_PATHS = ['./index.js', './App.js', './src'];
 
 const featureZones = SERVER_FEATURE_LAYERS.flatMap((layer, layerIndex) =>
@@ -40,6 +78,13 @@ const featureZones = SERVER_FEATURE_LAYERS.flatMap((layer, layerIndex) =>
     except: [feature, ...SERVER_FEATURE_LAYERS.slice(0, layerIndex).flat()],
   })),
 );
+
+const screenZones = readdirSync(`${__dirname}/src/screens`).map(feature => ({
+  target: `./src/screens/${feature}`,
+  from: './src/screens',
+  except: [feature],
+  message: 'Move shared code to src/components, src/hooks or src/utils.',
+}));
 
 const programZones = [
   {
@@ -105,7 +150,10 @@ module.exports = {
     'import/named': 'error',
     'import/no-restricted-paths': [
       'error',
-      { basePath: __dirname, zones: [...programZones, ...featureZones] },
+      {
+        basePath: __dirname,
+        zones: [...programZones, ...screenZones, ...featureZones],
+      },
     ],
   },
   overrides: [
@@ -173,6 +221,11 @@ module.exports = {
     },
     {
       files: ['./App.js', 'src/**'],
+      excludedFiles: ['src/styles/**'],
+      rules: { 'no-restricted-syntax': ['error', ...BROWSER_ONLY_SYNTAX] },
+    },
+    {
+      files: ['./App.js', 'src/**'],
       excludedFiles: ['src/services/**'],
       rules: {
         'no-console': 'error',
@@ -185,7 +238,13 @@ module.exports = {
           })),
           {
             name: 'react-native',
-            importNames: ['Alert', 'AppState', 'Linking', 'PermissionsAndroid'],
+            importNames: [
+              'Alert',
+              'AppState',
+              'Linking',
+              'Modal',
+              'PermissionsAndroid',
+            ],
             message: 'Use the adapter from useServices(), or a sheet.',
           },
         ],

@@ -1,3 +1,4 @@
+import { capitalizeText } from './capitalizeText.js';
 import { isMissingValue } from './productValues.js';
 
 const FORM_ABBREVIATIONS = [
@@ -24,10 +25,6 @@ const MAX_ABBREVIATION_LENGTH = 3;
 
 function isUpperCase(text) {
   return text === text.toUpperCase();
-}
-
-function capitalizeText(text) {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Text in mixed case is already as its author meant it. */

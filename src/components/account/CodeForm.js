@@ -13,6 +13,7 @@ import { colors } from '../../styles/colors';
 import { sizes, spacing } from '../../styles/layout';
 import CodeField from '../form/CodeField';
 import AppText from '../view/AppText';
+import LoadingRegion from '../view/LoadingRegion';
 import RichText from '../view/RichText';
 import ResendCodeButton from './ResendCodeButton';
 
@@ -75,11 +76,9 @@ export default function CodeForm({
         onComplete={handleComplete}
       />
       {isPending ? (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          color={colors.accentText}
-          style={styles.progress}
-        />
+        <LoadingRegion style={styles.progress}>
+          <ActivityIndicator color={colors.accentText} />
+        </LoadingRegion>
       ) : (
         <ResendCodeButton
           resendAtMs={resendAtMs}
@@ -98,5 +97,5 @@ export default function CodeForm({
 const styles = StyleSheet.create({
   form: { gap: spacing.sm },
   explanation: { marginBottom: spacing.sm },
-  progress: { height: sizes.touchTarget },
+  progress: { justifyContent: 'center', height: sizes.touchTarget },
 });

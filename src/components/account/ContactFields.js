@@ -23,6 +23,7 @@ export default function ContactFields() {
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => phoneInputRef.current.focus()}
       />
       <FormTextField

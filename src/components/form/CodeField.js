@@ -53,7 +53,6 @@ export default function CodeField({
           })}
         </View>
         <TextInput
-          caretHidden
           aria-label={label}
           value={value}
           inputMode="numeric"
@@ -92,5 +91,6 @@ const styles = StyleSheet.create({
   },
   caret: { width: 2, height: 24, backgroundColor: colors.accentText },
   // iOS sends no touches, and so offers no Paste menu, to a view with an opacity under 0.01.
+  // Android offers none with caretHidden, so the opacity hides the caret too.
   input: { opacity: 0.02, color: colors.transparent },
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import useServices from '../../hooks/useServices';
-import { requestLocation } from '../../redux/slices/locationSlice';
+import { updatePosition } from '../../redux/slices/locationSlice';
 import { showToast } from '../../utils/showToast';
 import { isOnMap } from './isOnMap';
 
@@ -26,7 +26,7 @@ export default function useLocate(onLocate) {
   }
 
   async function locateDevice() {
-    const { payload: permissionStatus } = await dispatch(requestLocation());
+    const permissionStatus = await location.requestPermission();
     if (permissionStatus !== 'granted') {
       showToast(t('pharmacies.map.locationDenied'), {
         tone: 'info',
@@ -39,8 +39,8 @@ export default function useLocate(onLocate) {
     }
 
     setIsLocating(true);
-    await location
-      .getCurrentPosition()
+    await dispatch(updatePosition())
+      .unwrap()
       .then(handlePosition, handlePositionError);
     setIsLocating(false);
   }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
@@ -20,7 +21,11 @@ const TRANSITION_DURATION_MS = 220;
 // react-native-animatable replaces a duration of 0 with its default of one second.
 const REDUCED_TRANSITION_DURATION_MS = 1;
 
-/** iOS cannot present a modal while another closes, so open the next one from `onHidden`. */
+// onModalHide fires before iOS has removed the modal, and a picker that is presented
+// then is dismissed in its place. Android has no onDismiss event.
+const HIDDEN_EVENT_NAME = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
+
+/** useSheet supplies `isVisible`, `onClose` and `onHidden`. */
 export default function BottomSheet({
   isVisible,
   title,
@@ -53,7 +58,7 @@ export default function BottomSheet({
       onBackButtonPress={onClose}
       onBackdropPress={onClose}
       onModalShow={() => onShown?.()}
-      onModalHide={() => onHidden?.()}
+      {...{ [HIDDEN_EVENT_NAME]: () => onHidden?.() }}
     >
       <KeyboardAvoidingView
         behavior="padding"

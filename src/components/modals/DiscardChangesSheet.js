@@ -1,30 +1,32 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import useSheet from '../../hooks/useSheet';
 import ConfirmSheet from './ConfirmSheet';
 
-/** Asks before its screen is closed while `hasChanges`. The other props are ConfirmSheet's texts. */
-export default function DiscardChangesSheet({ hasChanges, ...textProps }) {
+/** Asks before its screen is closed while `hasChanges`. `message` says what would be lost. */
+export default function DiscardChangesSheet({ hasChanges, message }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState(null);
+  const { sheetProps, openSheet, closeAndRun } = useSheet();
+  const blockedActionRef = useRef(null);
 
   usePreventRemove(hasChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
+    blockedActionRef.current = data.action;
+    openSheet();
   });
-
-  function handleConfirm() {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
-  }
 
   return (
     <ConfirmSheet
       isDestructive
-      isVisible={blockedAction !== null}
-      onConfirm={blockedAction ? handleConfirm : undefined}
-      onClose={() => setBlockedAction(null)}
-      {...textProps}
+      {...sheetProps}
+      title={t('common.discard.title')}
+      message={message}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
+      onConfirm={() =>
+        closeAndRun(() => navigation.dispatch(blockedActionRef.current))
+      }
     />
   );
 }

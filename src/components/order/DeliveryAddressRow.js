@@ -1,9 +1,9 @@
 import { formatAddress } from '@calendula/domain/client/formatAddress.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useGetAddressesQuery } from '../../api/usersApi';
+import useSheet from '../../hooks/useSheet';
 import { cartAddressSelected, selectCart } from '../../redux/slices/cartSlice';
 import RadioRow from '../form/RadioRow';
 import BottomSheet from '../modals/BottomSheet';
@@ -16,17 +16,16 @@ export default function DeliveryAddressRow() {
   const dispatch = useDispatch();
   const { addressId } = useSelector(selectCart);
   const { currentData: addresses = [] } = useGetAddressesQuery();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { sheetProps, openSheet, closeSheet, closeAndRun } = useSheet();
   const selectedAddress = addresses.find(({ id }) => id === addressId);
 
   function openAddressForm() {
-    setIsSheetVisible(false);
     navigation.navigate('AddressForm', { selectForCart: true });
   }
 
   function selectAddress({ id }) {
     dispatch(cartAddressSelected(id));
-    setIsSheetVisible(false);
+    closeSheet();
   }
 
   return (
@@ -39,22 +38,19 @@ export default function DeliveryAddressRow() {
             : t('cart.address.choose')
         }
         subtitle={selectedAddress?.comment}
-        onPress={
-          addresses.length > 0 ? () => setIsSheetVisible(true) : openAddressForm
-        }
+        onPress={addresses.length > 0 ? openSheet : openAddressForm}
       />
       <BottomSheet
-        isVisible={isSheetVisible}
+        {...sheetProps}
         title={t('cart.address.title')}
         footer={
           <Button
             variant="secondary"
             icon="plus"
             label={t('cart.address.add')}
-            onPress={openAddressForm}
+            onPress={() => closeAndRun(openAddressForm)}
           />
         }
-        onClose={() => setIsSheetVisible(false)}
       >
         {addresses.map(address => (
           <RadioRow

@@ -3,11 +3,12 @@ import {
   formatRelativeDay,
   formatTime,
 } from '@calendula/domain/client/formatDate.js';
-import { Fragment, useState } from 'react';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import useNow from '../../hooks/useNow';
+import useSheet from '../../hooks/useSheet';
 import { cartSlotSelected, selectCart } from '../../redux/slices/cartSlice';
 import BottomSheet from '../modals/BottomSheet';
 import AppText from '../view/AppText';
@@ -20,14 +21,14 @@ export default function DeliverySlotRow({ slots }) {
   const dispatch = useDispatch();
   const now = useNow();
   const { slotStart } = useSelector(selectCart);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { sheetProps, openSheet, closeSheet } = useSheet();
 
   const getDayLabel = slot => formatRelativeDay(slot.start, now);
   const dayLabels = [...new Set(slots.map(getDayLabel))];
 
   function selectSlot({ start }) {
     dispatch(cartSlotSelected(start));
-    setIsSheetVisible(false);
+    closeSheet();
   }
 
   return (
@@ -42,13 +43,9 @@ export default function DeliverySlotRow({ slots }) {
             ? 'cart.slot.earliest'
             : 'cart.slot.title',
         )}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={openSheet}
       />
-      <BottomSheet
-        isVisible={isSheetVisible}
-        title={t('cart.slot.title')}
-        onClose={() => setIsSheetVisible(false)}
-      >
+      <BottomSheet {...sheetProps} title={t('cart.slot.title')}>
         {dayLabels.map(dayLabel => (
           <Fragment key={dayLabel}>
             <AppText variant="subtitle">{dayLabel}</AppText>

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectFavoritePharmacyId } from '../../redux/slices/sessionSlice';
 import { sizes, spacing } from '../../styles/layout';
 import AppText from '../view/AppText';
-import Icon from '../view/Icon';
+import FavoriteMark from './FavoriteMark';
 import MetroLabel from './MetroLabel';
 import OpeningStatus from './OpeningStatus';
 import StockBadge from './StockBadge';
@@ -13,7 +12,6 @@ import StockTimestamp from './StockTimestamp';
 
 /** `stock` is the pharmacy's stock row for the product in context, if there is one. */
 export default function PharmacySummary({ pharmacy, stock, style }) {
-  const { t } = useTranslation();
   const isFavorite = useSelector(selectFavoritePharmacyId) === pharmacy.id;
 
   return (
@@ -23,11 +21,7 @@ export default function PharmacySummary({ pharmacy, stock, style }) {
           <AppText variant="subtitle" style={styles.address}>
             {pharmacy.address}
           </AppText>
-          {isFavorite && (
-            <View role="img" aria-label={t('pharmacies.favorite.badge')}>
-              <Icon name="heart" size={sizes.iconSmall} color="accentText" />
-            </View>
-          )}
+          {isFavorite && <FavoriteMark size={sizes.iconSmall} />}
         </View>
         {stock && <StockPrice stock={stock} />}
       </View>

@@ -10,8 +10,10 @@ export default function AddToCartButton({ product, style }) {
   const [qty, setQty] = useCartQty(product);
 
   if (qty > 0) {
+    // FlashList reuses this component, and an open quantity sheet must not change its product.
     return (
       <QuantityStepper
+        key={product.id}
         qty={qty}
         productName={product.name}
         style={style}

@@ -3,17 +3,16 @@ import {
   formatProductDetails,
 } from '@calendula/domain/productLabels.js';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useIsNarrowWindow from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../styles/layout';
 import AppText from '../view/AppText';
-import Badge from '../view/Badge';
 import Card from '../view/Card';
 import AddToCartButton from './AddToCartButton';
 import AvailabilityBadge from './AvailabilityBadge';
 import DiscountBadge from './DiscountBadge';
 import ListPrice from './ListPrice';
+import PrescriptionBadge from './PrescriptionBadge';
 import ProductImage from './ProductImage';
 import ProductLink from './ProductLink';
 
@@ -21,7 +20,6 @@ const IMAGE_SIZE = 88;
 const NARROW_IMAGE_SIZE = 64;
 
 function ProductRow({ product, pharmacyId }) {
-  const { t } = useTranslation();
   const isNarrow = useIsNarrowWindow();
   const details = formatProductDetails(product);
   const manufacturer = formatManufacturer(product.manufacturer);
@@ -48,7 +46,7 @@ function ProductRow({ product, pharmacyId }) {
             </AppText>
           )}
           <View style={styles.badges}>
-            {product.rx && <Badge label={t('product.rx')} tone="info" />}
+            {product.rx && <PrescriptionBadge rx />}
             <AvailabilityBadge product={product} pharmacyId={pharmacyId} />
           </View>
         </View>

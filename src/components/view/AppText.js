@@ -9,10 +9,13 @@ export default function AppText({
   color = 'text',
   align,
   style,
+  'aria-live': liveRegion,
   ...textProps
 }) {
+  // Unlike View, Text does not convert aria-live to the native prop.
   return (
     <Text
+      accessibilityLiveRegion={liveRegion}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

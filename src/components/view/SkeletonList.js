@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { screenPadding, spacing } from '../../styles/layout';
 import Card from './Card';
+import LoadingRegion from './LoadingRegion';
 import Skeleton from './Skeleton';
 
 /** The loading state of a list of cards. An `imageSize` of 0 omits the image. */
@@ -10,16 +10,8 @@ export default function SkeletonList({
   imageSize = 56,
   isPadded = true,
 }) {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      aria-busy
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={[styles.list, isPadded && screenPadding]}
-    >
+    <LoadingRegion style={[styles.list, isPadded && screenPadding]}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index} style={styles.row}>
           {imageSize > 0 && <Skeleton width={imageSize} height={imageSize} />}
@@ -30,7 +22,7 @@ export default function SkeletonList({
           </View>
         </Card>
       ))}
-    </View>
+    </LoadingRegion>
   );
 }
 

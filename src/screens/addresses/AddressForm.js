@@ -23,7 +23,7 @@ export default function AddressForm({ header, address, selectForCart }) {
     selectForCart,
   });
 
-  // Leaves after the render that lifts the unsaved-changes guard.
+  // Navigates after the render in which `hasChanges` becomes false.
   useEffect(() => {
     if (isSaved) {
       navigation.goBack();
@@ -76,10 +76,7 @@ export default function AddressForm({ header, address, selectForCart }) {
       </Screen>
       <DiscardChangesSheet
         hasChanges={form.dirty && !isSaved}
-        title={t('addresses.form.discardTitle')}
         message={t('addresses.form.discardMessage')}
-        confirmLabel={t('addresses.form.discard')}
-        cancelLabel={t('addresses.form.keepEditing')}
       />
     </FormikProvider>
   );

@@ -5,26 +5,27 @@ import { useDeleteAddressMutation } from '../../api/usersApi';
 import ConfirmSheet from '../../components/modals/ConfirmSheet';
 import EmptyState from '../../components/view/EmptyState';
 import ScreenScrollView from '../../components/view/ScreenScrollView';
+import useSheet from '../../hooks/useSheet';
 import { showToast } from '../../utils/showToast';
 import AddressCard from './AddressCard';
 
 export default function AddressList({ addresses, onAdd, onEdit, onRefresh }) {
   const { t } = useTranslation();
-  // Outlives `isConfirming`, so that the sheet keeps its text while it closes.
+  // Not reset on close, so that the sheet keeps its text during the animation.
   const [targetAddress, setTargetAddress] = useState(null);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { sheetProps, openSheet, closeSheet } = useSheet();
   const [deleteAddress, deletion] = useDeleteAddressMutation();
 
   function handleDelete(address) {
     deletion.reset();
     setTargetAddress(address);
-    setIsConfirming(true);
+    openSheet();
   }
 
   async function handleConfirm() {
     const { error } = await deleteAddress(targetAddress.id);
     if (!error) {
-      setIsConfirming(false);
+      closeSheet();
       showToast(t('addresses.deleted'));
     }
   }
@@ -52,14 +53,13 @@ export default function AddressList({ addresses, onAdd, onEdit, onRefresh }) {
       )}
       <ConfirmSheet
         isDestructive
-        isVisible={isConfirming}
+        {...sheetProps}
         title={t('addresses.deleteTitle')}
         message={targetAddress && formatAddress(targetAddress)}
         confirmLabel={t('addresses.delete')}
         error={deletion.error}
         isLoading={deletion.isLoading}
         onConfirm={handleConfirm}
-        onClose={() => setIsConfirming(false)}
       />
     </>
   );

@@ -29,7 +29,7 @@ export default function CourseFormScreen({ navigation, route }) {
     });
   });
 
-  // Leaves after the render that lifts the unsaved-changes guard.
+  // Navigates after the render in which `hasChanges` becomes false.
   useEffect(() => {
     if (isClosed) {
       openCalendar();
@@ -63,10 +63,7 @@ export default function CourseFormScreen({ navigation, route }) {
       </Screen>
       <DiscardChangesSheet
         hasChanges={form.dirty && !isClosed}
-        title={t('calendar.form.discardTitle')}
         message={t('calendar.form.discardMessage')}
-        confirmLabel={t('calendar.form.discard')}
-        cancelLabel={t('calendar.form.keepEditing')}
       />
     </FormikProvider>
   );

@@ -1,27 +1,14 @@
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import ConfirmSheet from '../../components/modals/ConfirmSheet';
 import IconButton from '../../components/view/IconButton';
+import useSheet from '../../hooks/useSheet';
 import { deleteCourse } from '../../redux/thunks/courseThunks';
 
 export default function DeleteCourseButton({ courseId }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const isConfirmedRef = useRef(false);
-
-  function handlePress() {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  }
-
-  // The deletion closes the screen, so it waits until the sheet has closed.
-  function handleConfirm() {
-    isConfirmedRef.current = true;
-    setIsConfirming(false);
-  }
+  const { sheetProps, openSheet, closeAndRun } = useSheet();
 
   return (
     <>
@@ -29,19 +16,15 @@ export default function DeleteCourseButton({ courseId }) {
         icon="trash-can-outline"
         variant="danger"
         label={t('calendar.form.delete')}
-        onPress={handlePress}
+        onPress={openSheet}
       />
       <ConfirmSheet
         isDestructive
-        isVisible={isConfirming}
+        {...sheetProps}
         title={t('calendar.form.deleteTitle')}
         message={t('calendar.form.deleteMessage')}
         confirmLabel={t('calendar.form.confirmDelete')}
-        onConfirm={handleConfirm}
-        onClose={() => setIsConfirming(false)}
-        onHidden={() =>
-          isConfirmedRef.current && dispatch(deleteCourse(courseId))
-        }
+        onConfirm={() => closeAndRun(() => dispatch(deleteCourse(courseId)))}
       />
     </>
   );

@@ -1,11 +1,12 @@
+import { capitalizeText } from '@calendula/domain/capitalizeText.js';
 import { DATE_FORMAT, addDays } from '@calendula/domain/moscowTime.js';
 import moment from 'moment';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import BottomSheet from '../../components/modals/BottomSheet';
 import Button from '../../components/view/Button';
 import IconButton from '../../components/view/IconButton';
+import useSheet from '../../hooks/useSheet';
 import { spacing } from '../../styles/layout';
 import DayButton from './DayButton';
 import MonthView from './MonthView';
@@ -13,22 +14,16 @@ import { describeDays } from './describeDays';
 
 const DAYS_PER_WEEK = 7;
 
-function formatMonth(date) {
-  const month = moment(date).format('MMMM');
-
-  return month[0].toUpperCase() + month.slice(1);
-}
-
 /** `view` is `{calendar, now, today, selectedDate}`. */
 export default function WeekStrip({ view, onSelect }) {
   const { t } = useTranslation();
-  const [isMonthVisible, setIsMonthVisible] = useState(false);
+  const { sheetProps, openSheet, closeSheet } = useSheet();
   const { selectedDate, today } = view;
   const monday = moment(selectedDate).startOf('isoWeek').format(DATE_FORMAT);
-  const month = formatMonth(selectedDate);
+  const month = capitalizeText(moment(selectedDate).format('MMMM'));
 
   function handleMonthDaySelect(date) {
-    setIsMonthVisible(false);
+    closeSheet();
     onSelect(date);
   }
 
@@ -42,7 +37,7 @@ export default function WeekStrip({ view, onSelect }) {
           label={month}
           aria-label={`${month}, ${t('calendar.chooseDay')}`}
           style={styles.month}
-          onPress={() => setIsMonthVisible(true)}
+          onPress={openSheet}
         />
         {selectedDate !== today && (
           <Button
@@ -73,11 +68,7 @@ export default function WeekStrip({ view, onSelect }) {
           />
         ))}
       </View>
-      <BottomSheet
-        isVisible={isMonthVisible}
-        title={t('calendar.chooseDay')}
-        onClose={() => setIsMonthVisible(false)}
-      >
+      <BottomSheet {...sheetProps} title={t('calendar.chooseDay')}>
         <MonthView view={view} onSelect={handleMonthDaySelect} />
       </BottomSheet>
     </View>

@@ -1,6 +1,5 @@
 import { MAX_BONUS_SPEND_PERCENT } from '@calendula/domain/bonuses.js';
 import { formatInteger } from '@calendula/domain/money.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -8,6 +7,7 @@ import Logo from '../../components/artwork/Logo';
 import Toggle from '../../components/form/Toggle';
 import AppText from '../../components/view/AppText';
 import ListRow from '../../components/view/ListRow';
+import useSheet from '../../hooks/useSheet';
 import {
   cartBonusSpendChanged,
   selectCart,
@@ -20,11 +20,11 @@ export default function BonusRow({ quote }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { bonusSpent: requestedBonusSpend } = useSelector(selectCart);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { sheetProps, openSheet, closeSheet } = useSheet();
 
   function changeBonusSpend(amount) {
     dispatch(cartBonusSpendChanged(amount));
-    setIsSheetVisible(false);
+    closeSheet();
   }
 
   return (
@@ -46,7 +46,7 @@ export default function BonusRow({ quote }) {
         }
         hasChevron={false}
         style={styles.texts}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={openSheet}
       />
       <Toggle
         label={t('cart.bonuses.title')}
@@ -55,12 +55,7 @@ export default function BonusRow({ quote }) {
           changeBonusSpend(isChecked ? quote.bonusBalance : 0)
         }
       />
-      <BonusSheet
-        isVisible={isSheetVisible}
-        quote={quote}
-        onSubmit={changeBonusSpend}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      <BonusSheet {...sheetProps} quote={quote} onSubmit={changeBonusSpend} />
     </View>
   );
 }

@@ -8,7 +8,7 @@ import FormTextField from '../../components/form/FormTextField';
 import BottomSheet from '../../components/modals/BottomSheet';
 import Button from '../../components/view/Button';
 
-export default function BonusSheet({ isVisible, quote, onSubmit, onClose }) {
+export default function BonusSheet({ quote, onSubmit, ...sheetProps }) {
   const { t } = useTranslation();
   const maxAmount = formatInteger(quote.maxBonusSpend);
   const formSchema = z.object({
@@ -33,10 +33,9 @@ export default function BonusSheet({ isVisible, quote, onSubmit, onClose }) {
   return (
     <FormikProvider value={form}>
       <BottomSheet
-        isVisible={isVisible}
         title={t('cart.bonuses.title')}
         footer={<Button label={t('common.done')} onPress={form.submitForm} />}
-        onClose={onClose}
+        {...sheetProps}
       >
         <FormTextField
           selectTextOnFocus

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import ConfirmSheet from '../../components/modals/ConfirmSheet';
@@ -6,13 +5,14 @@ import Button from '../../components/view/Button';
 import ScreenHeader from '../../components/view/ScreenHeader';
 import UnderlineTabs from '../../components/view/UnderlineTabs';
 import useRequireSignIn from '../../hooks/useRequireSignIn';
+import useSheet from '../../hooks/useSheet';
 import { cartCleared, cartTypeSelected } from '../../redux/slices/cartSlice';
 
 export default function CartHeader({ type, isEmpty }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const requireSignIn = useRequireSignIn();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { sheetProps, openSheet, closeSheet } = useSheet();
 
   function handleTypeChange(nextType) {
     const selectType = () => dispatch(cartTypeSelected(nextType));
@@ -26,7 +26,7 @@ export default function CartHeader({ type, isEmpty }) {
 
   function clearCart() {
     dispatch(cartCleared());
-    setIsConfirming(false);
+    closeSheet();
   }
 
   return (
@@ -39,7 +39,7 @@ export default function CartHeader({ type, isEmpty }) {
             variant="text"
             size="small"
             label={t('cart.clear.action')}
-            onPress={() => setIsConfirming(true)}
+            onPress={openSheet}
           />
         )
       }
@@ -64,12 +64,11 @@ export default function CartHeader({ type, isEmpty }) {
       )}
       <ConfirmSheet
         isDestructive
-        isVisible={isConfirming}
+        {...sheetProps}
         title={t('cart.clear.title')}
         message={t('cart.clear.message')}
         confirmLabel={t('cart.clear.confirm')}
         onConfirm={clearCart}
-        onClose={() => setIsConfirming(false)}
       />
     </ScreenHeader>
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -6,6 +5,7 @@ import AppText from '../../components/view/AppText';
 import Icon from '../../components/view/Icon';
 import IconButton from '../../components/view/IconButton';
 import ListRow from '../../components/view/ListRow';
+import useSheet from '../../hooks/useSheet';
 import { cartCouponRemoved, selectCart } from '../../redux/slices/cartSlice';
 import { findQuoteCouponError } from '../../redux/thunks/cartThunks';
 import { spacing } from '../../styles/layout';
@@ -15,7 +15,7 @@ export default function CouponRow({ quote }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { couponCode } = useSelector(selectCart);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { sheetProps, openSheet } = useSheet();
   const error = findQuoteCouponError(quote);
   const icon = <Icon name="ticket-percent-outline" color="accentText" />;
 
@@ -49,13 +49,10 @@ export default function CouponRow({ quote }) {
         <ListRow
           leading={icon}
           title={t('cart.coupon.add')}
-          onPress={() => setIsSheetVisible(true)}
+          onPress={openSheet}
         />
       )}
-      <CouponSheet
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-      />
+      <CouponSheet {...sheetProps} />
     </>
   );
 }

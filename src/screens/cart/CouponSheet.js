@@ -6,12 +6,12 @@ import { useDispatch, useSelector } from 'react-redux';
 import { z } from 'zod';
 import { useGetCouponsQuery } from '../../api/couponsApi';
 import FormTextField from '../../components/form/FormTextField';
+import CouponCard from '../../components/loyalty/CouponCard';
 import BottomSheet from '../../components/modals/BottomSheet';
 import Button from '../../components/view/Button';
 import SectionHeader from '../../components/view/SectionHeader';
 import { selectIsSignedIn } from '../../redux/slices/sessionSlice';
 import { applyCoupon } from '../../redux/thunks/cartThunks';
-import CouponCard from '../loyalty/CouponCard';
 
 const formSchema = z.object({
   code: enteredCouponCodeSchema.refine(Boolean, 'required'),

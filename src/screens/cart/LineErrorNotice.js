@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import Button from '../../components/view/Button';
 import Notice from '../../components/view/Notice';
+import useSheet from '../../hooks/useSheet';
 import { cartTypeSelected } from '../../redux/slices/cartSlice';
 import { replaceWithAnalogue } from '../../redux/thunks/cartThunks';
 import { spacing } from '../../styles/layout';
@@ -21,7 +21,7 @@ export default function LineErrorNotice({
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const analogues = useReplacementAnalogues({ line, pharmacyId, type });
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { sheetProps, openSheet, closeAndRun } = useSheet();
 
   const { qty, availableQty, error } = line;
   const isStockError = error.code === 'INSUFFICIENT_STOCK';
@@ -44,7 +44,7 @@ export default function LineErrorNotice({
     {
       isOffered: analogues.length > 0,
       label: t('cart.line.chooseAnalogue'),
-      onPress: () => setIsSheetVisible(true),
+      onPress: openSheet,
     },
     {
       isOffered: !isStockError && line.active,
@@ -80,10 +80,11 @@ export default function LineErrorNotice({
         ))}
       </View>
       <AnalogueSheet
-        isVisible={isSheetVisible}
+        {...sheetProps}
         analogues={analogues}
-        onSelect={analogue => dispatch(replaceWithAnalogue(line, analogue))}
-        onClose={() => setIsSheetVisible(false)}
+        onSelect={analogue =>
+          closeAndRun(() => dispatch(replaceWithAnalogue(line, analogue)))
+        }
       />
     </Notice>
   );

@@ -8,7 +8,7 @@ import Screen from '../../components/view/Screen';
 import ScreenHeader from '../../components/view/ScreenHeader';
 import usePharmacies from '../../hooks/usePharmacies';
 import { selectCartRequest } from '../../redux/slices/cartSlice';
-import { filterPharmacies } from '../pharmacies/filterPharmacies';
+import { filterPharmacies } from '../../utils/filterPharmacies';
 import PharmacyChoiceList from './PharmacyChoiceList';
 
 export default function PharmacyChoiceScreen() {

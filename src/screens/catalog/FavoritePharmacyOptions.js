@@ -17,7 +17,7 @@ import { colors } from '../../styles/colors';
 const MAX_OPTION_COUNT = 3;
 
 /** Offers the nearest pharmacies as the favorite that the stock filter needs. */
-export default function FavoritePharmacyOptions({ filters, onDone }) {
+export default function FavoritePharmacyOptions({ filters, sheet }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -26,12 +26,14 @@ export default function FavoritePharmacyOptions({ filters, onDone }) {
 
   function enableStockFilter() {
     filters.changeValues({ inStock: true });
-    onDone();
+    sheet.closeSheet();
   }
 
   function openAllPharmacies() {
     enableStockFilter();
-    navigation.navigate('PharmacyMap', { initialView: 'list' });
+    sheet.closeAndRun(() =>
+      navigation.navigate('PharmacyMap', { initialView: 'list' }),
+    );
   }
 
   const [selectPharmacy] = useWrite(

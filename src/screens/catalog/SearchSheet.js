@@ -32,9 +32,7 @@ export default function SearchSheet({ search, sheet }) {
     },
     pharmacy: {
       title: t('catalog.favorite.title'),
-      content: (
-        <FavoritePharmacyOptions filters={filters} onDone={closeSheet} />
-      ),
+      content: <FavoritePharmacyOptions filters={filters} sheet={sheet} />,
     },
     sort: {
       title: t('catalog.sort.title'),
@@ -50,12 +48,7 @@ export default function SearchSheet({ search, sheet }) {
   const page = pages[sheet.page];
 
   return (
-    <BottomSheet
-      isVisible={sheet.isVisible}
-      title={page.title}
-      footer={page.footer}
-      onClose={closeSheet}
-    >
+    <BottomSheet title={page.title} footer={page.footer} {...sheet.sheetProps}>
       {page.content}
     </BottomSheet>
   );

@@ -1,15 +1,14 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import useSheet from '../../hooks/useSheet';
 
-/** `page` is `filters`, `category`, `sort` or `pharmacy`. It outlasts `isVisible` for the closing animation. */
+/** `page` is `filters`, `category`, `sort` or `pharmacy`. */
 export default function useSearchSheet({ filters, isInitiallyVisible }) {
   const [page, setPage] = useState('filters');
-  const [isVisible, setIsVisible] = useState(isInitiallyVisible);
+  const { openSheet, ...sheet } = useSheet(isInitiallyVisible);
 
   function openPage(nextPage) {
-    Keyboard.dismiss();
     setPage(nextPage);
-    setIsVisible(true);
+    openSheet();
   }
 
   function toggleStockFilter() {
@@ -20,11 +19,5 @@ export default function useSearchSheet({ filters, isInitiallyVisible }) {
     }
   }
 
-  return {
-    page,
-    isVisible,
-    openPage,
-    toggleStockFilter,
-    closeSheet: () => setIsVisible(false),
-  };
+  return { ...sheet, page, openPage, toggleStockFilter };
 }

@@ -1,28 +1,15 @@
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import BottomSheet from '../../components/modals/BottomSheet';
 import IconButton from '../../components/view/IconButton';
 import ListRow from '../../components/view/ListRow';
 import useServices from '../../hooks/useServices';
+import useSheet from '../../hooks/useSheet';
 import { showToast } from '../../utils/showToast';
 
 export default function AttachPhotoButton({ onPick }) {
   const { t } = useTranslation();
   const { imagePicker, systemSettings } = useServices();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const sourceRef = useRef(null);
-
-  function openSheet() {
-    Keyboard.dismiss();
-    sourceRef.current = null;
-    setIsSheetVisible(true);
-  }
-
-  function selectSource(source) {
-    sourceRef.current = source;
-    setIsSheetVisible(false);
-  }
+  const { sheetProps, openSheet, closeAndRun } = useSheet();
 
   function showPickerError({ code }) {
     const settingsAction = {
@@ -36,10 +23,9 @@ export default function AttachPhotoButton({ onPick }) {
     });
   }
 
-  async function pickImage() {
+  async function pickImage(source) {
     try {
-      const image =
-        sourceRef.current && (await imagePicker.pickImage(sourceRef.current));
+      const image = await imagePicker.pickImage(source);
       if (image) {
         onPick(image);
       }
@@ -56,21 +42,16 @@ export default function AttachPhotoButton({ onPick }) {
         label={t('chat.composer.attachPhoto')}
         onPress={openSheet}
       />
-      <BottomSheet
-        isVisible={isSheetVisible}
-        title={t('chat.composer.attachPhoto')}
-        onClose={() => setIsSheetVisible(false)}
-        onHidden={pickImage}
-      >
+      <BottomSheet {...sheetProps} title={t('chat.composer.attachPhoto')}>
         <ListRow
           icon="camera-outline"
           title={t('chat.photo.camera')}
-          onPress={() => selectSource('camera')}
+          onPress={() => closeAndRun(() => pickImage('camera'))}
         />
         <ListRow
           icon="image-multiple-outline"
           title={t('chat.photo.gallery')}
-          onPress={() => selectSource('gallery')}
+          onPress={() => closeAndRun(() => pickImage('gallery'))}
         />
       </BottomSheet>
     </>

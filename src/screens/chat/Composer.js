@@ -21,7 +21,7 @@ import AttachPhotoButton from './AttachPhotoButton';
 import DraftAttachments from './DraftAttachments';
 import MessageInput from './MessageInput';
 
-/** The draft is in the store, so it outlives the screen and the app's process. */
+/** The draft is in the store, so it is kept after an unmount and a restart. */
 export default function Composer({ initialProduct }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();

@@ -57,6 +57,8 @@ export default function MessageList({ messages }) {
         renderItem={renderRow}
         ListFooterComponent={<NextPageFooter query={olderMessages} />}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        // Android closes a row's sheet when the keyboard makes the list clip that row.
+        removeClippedSubviews={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={screenPadding}
         onEndReached={olderMessages.fetchNextPage}

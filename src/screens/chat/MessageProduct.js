@@ -1,18 +1,16 @@
 import { formatProductDetails } from '@calendula/domain/productLabels.js';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import PrescriptionBadge from '../../components/product/PrescriptionBadge';
 import ProductImage from '../../components/product/ProductImage';
 import AppPressable from '../../components/view/AppPressable';
 import AppText from '../../components/view/AppText';
-import Badge from '../../components/view/Badge';
 import { spacing } from '../../styles/layout';
 import ProductOffer from './ProductOffer';
 
 const IMAGE_SIZE = 68;
 
 export default function MessageProduct({ product, hasOffer }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const details = formatProductDetails(product);
 
@@ -30,10 +28,7 @@ export default function MessageProduct({ product, hasOffer }) {
           {Boolean(details) && (
             <AppText color="textSecondary">{details}</AppText>
           )}
-          <Badge
-            label={product.rx ? t('product.rx') : t('product.otc')}
-            tone={product.rx ? 'info' : 'success'}
-          />
+          <PrescriptionBadge rx={product.rx} />
         </View>
       </AppPressable>
       {hasOffer && <ProductOffer productId={product.id} />}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import ErrorState from '../../components/view/ErrorState';
+import LoadingRegion from '../../components/view/LoadingRegion';
 import Screen from '../../components/view/Screen';
 import ScreenHeader from '../../components/view/ScreenHeader';
 import { colors } from '../../styles/colors';
@@ -23,12 +24,9 @@ export default function PhotoScreen({ route }) {
     >
       {uri && <ZoomableImage uri={uri} label={t('chat.photo.title')} />}
       {!uri && !full.error && (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          size="large"
-          color={colors.accent}
-          style={StyleSheet.absoluteFill}
-        />
+        <LoadingRegion style={[StyleSheet.absoluteFill, styles.progress]}>
+          <ActivityIndicator size="large" color={colors.accent} />
+        </LoadingRegion>
       )}
       {full.error && (
         <View style={screenPadding}>
@@ -38,3 +36,7 @@ export default function PhotoScreen({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { justifyContent: 'center' },
+});

@@ -1,18 +1,11 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import LoadingRegion from '../../components/view/LoadingRegion';
 import Skeleton from '../../components/view/Skeleton';
 import { radii, screenPadding, spacing } from '../../styles/layout';
 
 export default function ThreadSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.thread}
-    >
+    <LoadingRegion style={styles.thread}>
       <Skeleton
         width="60%"
         height={56}
@@ -26,7 +19,7 @@ export default function ThreadSkeleton() {
         radius={radii.card}
         style={styles.outgoing}
       />
-    </View>
+    </LoadingRegion>
   );
 }
 

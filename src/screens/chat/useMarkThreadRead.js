@@ -1,9 +1,8 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import useServices from '../../hooks/useServices';
+import useIsScreenVisible from '../../hooks/useIsScreenVisible';
 import { selectUnreadCount } from '../../redux/slices/chatSelectors';
 import { markThreadRead } from '../../redux/thunks/chatThunks';
 
@@ -11,19 +10,15 @@ import { markThreadRead } from '../../redux/thunks/chatThunks';
 export default function useMarkThreadRead() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { appState } = useServices();
   const unreadCount = useSelector(selectUnreadCount);
-  const isFocused = useIsFocused();
-  const [isAppActive, setIsAppActive] = useState(true);
-
-  useEffect(() => appState.subscribe(setIsAppActive), [appState]);
+  const isVisible = useIsScreenVisible();
 
   useEffect(() => {
-    if (isFocused && isAppActive && unreadCount > 0) {
+    if (isVisible && unreadCount > 0) {
       AccessibilityInfo.announceForAccessibility(
         t('chat.unread', { count: unreadCount }),
       );
       dispatch(markThreadRead());
     }
-  }, [dispatch, isAppActive, isFocused, t, unreadCount]);
+  }, [dispatch, isVisible, t, unreadCount]);
 }

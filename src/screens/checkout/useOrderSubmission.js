@@ -8,7 +8,7 @@ import { placeOrder } from '../../redux/thunks/orderThunks';
 import { describeQuoteChanges } from './describeQuoteChanges';
 
 /**
- * `unconfirmedQuote` is the quote of a request that got no verdict. That order may exist and
+ * `unconfirmedQuote` is the quote of a request whose outcome is unknown. That order may exist and
  * hold the stock and the coupon, so the retry sends this quote again, whatever a new one says.
  */
 export default function useOrderSubmission() {

@@ -1,20 +1,17 @@
 import { formatProductDetails } from '@calendula/domain/productLabels.js';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AddToCartButton from '../../components/product/AddToCartButton';
 import DiscountBadge from '../../components/product/DiscountBadge';
 import ListPrice from '../../components/product/ListPrice';
+import PrescriptionBadge from '../../components/product/PrescriptionBadge';
 import ProductImage from '../../components/product/ProductImage';
 import ProductLink from '../../components/product/ProductLink';
 import AppText from '../../components/view/AppText';
-import Badge from '../../components/view/Badge';
 import Card from '../../components/view/Card';
 import { sizes, spacing } from '../../styles/layout';
 
 function ProductCard({ product }) {
-  const { t } = useTranslation();
-
   return (
     <Card style={styles.card}>
       <ProductLink product={product} style={styles.summary}>
@@ -29,7 +26,7 @@ function ProductCard({ product }) {
         <AppText variant="caption" color="textSecondary" numberOfLines={3}>
           {formatProductDetails(product)}
         </AppText>
-        {product.rx && <Badge label={t('product.rx')} tone="info" />}
+        {product.rx && <PrescriptionBadge rx />}
         <DiscountBadge product={product} style={styles.discount} />
       </ProductLink>
       <ListPrice product={product} variant="subtitle" />

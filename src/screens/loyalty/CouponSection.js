@@ -2,6 +2,7 @@ import { getMoscowDate } from '@calendula/domain/moscowTime.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import CouponCard from '../../components/loyalty/CouponCard';
 import ListCard from '../../components/view/ListCard';
 import ListRow from '../../components/view/ListRow';
 import QueryState from '../../components/view/QueryState';
@@ -14,7 +15,6 @@ import {
   selectCart,
 } from '../../redux/slices/cartSlice';
 import { showToast } from '../../utils/showToast';
-import CouponCard from './CouponCard';
 
 export default function CouponSection({ query }) {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import BottomSheet from '../../components/modals/BottomSheet';
 import ListCard from '../../components/view/ListCard';
 import ListRow from '../../components/view/ListRow';
+import useSheet from '../../hooks/useSheet';
 import ProgramRules from './ProgramRules';
 
 export default function ProgramRulesRow() {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { sheetProps, openSheet } = useSheet();
 
   return (
     <>
@@ -16,14 +16,10 @@ export default function ProgramRulesRow() {
         <ListRow
           icon="help-circle-outline"
           title={t('loyalty.rules.title')}
-          onPress={() => setIsSheetVisible(true)}
+          onPress={openSheet}
         />
       </ListCard>
-      <BottomSheet
-        isVisible={isSheetVisible}
-        title={t('loyalty.rules.title')}
-        onClose={() => setIsSheetVisible(false)}
-      >
+      <BottomSheet {...sheetProps} title={t('loyalty.rules.title')}>
         <ProgramRules style={styles.rules} />
       </BottomSheet>
     </>

@@ -1,3 +1,4 @@
+import { capitalizeText } from '@calendula/domain/capitalizeText.js';
 import { getPageItems } from '@calendula/domain/client/pagination.js';
 import { toMoscowMoment } from '@calendula/domain/moscowTime.js';
 import { useNavigation } from '@react-navigation/native';
@@ -13,9 +14,7 @@ import { spacing } from '../../styles/layout';
 import TransactionRow from './TransactionRow';
 
 function formatMonth({ createdAt }) {
-  const month = toMoscowMoment(createdAt).format('MMMM YYYY');
-
-  return month[0].toUpperCase() + month.slice(1);
+  return capitalizeText(toMoscowMoment(createdAt).format('MMMM YYYY'));
 }
 
 export default function TransactionList({ query }) {

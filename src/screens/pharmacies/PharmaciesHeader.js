@@ -10,7 +10,7 @@ import ProductBar from './ProductBar';
 
 const MAX_SEARCH_LENGTH = 100;
 
-/** Over the map, where height is scarce, the search field collapses into a button. */
+/** In the map view the search field collapses into a button, which gives the map its height. */
 export default function PharmaciesHeader({
   viewMode,
   product,

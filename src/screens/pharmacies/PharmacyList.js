@@ -1,12 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import PharmacySummary from '../../components/pharmacy/PharmacySummary';
 import Card from '../../components/view/Card';
 import EmptyState from '../../components/view/EmptyState';
-import ListSeparator from '../../components/view/ListSeparator';
-import useRefreshControl from '../../hooks/useRefreshControl';
-import { screenPadding } from '../../styles/layout';
+import PagedList from '../../components/view/PagedList';
 
 export default function PharmacyList({
   pharmacies,
@@ -17,7 +14,6 @@ export default function PharmacyList({
 }) {
   const { t } = useTranslation();
   const listRef = useRef(null);
-  const refreshControl = useRefreshControl(onRefresh);
 
   useEffect(() => {
     listRef.current?.scrollToTop();
@@ -38,21 +34,18 @@ export default function PharmacyList({
   }
 
   return (
-    <FlashList
+    <PagedList
       ref={listRef}
+      query={{ refetch: onRefresh }}
       data={pharmacies}
-      keyExtractor={pharmacy => pharmacy.id}
+
       renderItem={({ item: pharmacy }) => (
         <Card onPress={() => onOpen(pharmacy.id)}>
           <PharmacySummary pharmacy={pharmacy} stock={pharmacy.stock} />
         </Card>
       )}
-      ItemSeparatorComponent={ListSeparator}
-      maintainVisibleContentPosition={{ disabled: true }}
+
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-      contentContainerStyle={screenPadding}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import useNow from '../../hooks/useNow';
-import { NO_FILTERS, filterPharmacies } from './filterPharmacies';
+import { NO_FILTERS, filterPharmacies } from '../../utils/filterPharmacies';
 
 export default function usePharmacyFilters(pharmacies, initialMinQty = 0) {
   const [filters, setFilters] = useState({

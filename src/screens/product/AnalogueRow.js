@@ -6,11 +6,11 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AvailabilityBadge from '../../components/product/AvailabilityBadge';
+import PrescriptionBadge from '../../components/product/PrescriptionBadge';
 import Price from '../../components/product/Price';
 import ProductImage from '../../components/product/ProductImage';
 import ProductLink from '../../components/product/ProductLink';
 import AppText from '../../components/view/AppText';
-import Badge from '../../components/view/Badge';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/layout';
 
@@ -43,7 +43,7 @@ export default function AnalogueRow({
         <AppText variant="caption" color="textSecondary" numberOfLines={2}>
           {details.filter(Boolean).join(' · ')}
         </AppText>
-        {analogue.rx && <Badge label={t('product.rx')} tone="info" />}
+        {analogue.rx && <PrescriptionBadge rx />}
         <View style={styles.row}>
           <AvailabilityBadge product={analogue} pharmacyId={pharmacyId} />
           {savingKopecks > 0 && (

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AvailabilityBadge from '../../components/product/AvailabilityBadge';
+import PrescriptionBadge from '../../components/product/PrescriptionBadge';
 import AppText from '../../components/view/AppText';
-import Badge from '../../components/view/Badge';
 import Button from '../../components/view/Button';
 import Notice from '../../components/view/Notice';
 import { spacing } from '../../styles/layout';
@@ -35,11 +35,7 @@ export default function ProductOverview({ product, pharmacyId }) {
         {Boolean(details) && <AppText color="textSecondary">{details}</AppText>}
       </View>
       <View style={styles.badges}>
-        {product.rx ? (
-          <Badge label={t('product.rx')} tone="info" />
-        ) : (
-          <Badge label={t('product.otc')} tone="success" />
-        )}
+        <PrescriptionBadge rx={product.rx} />
         <AvailabilityBadge product={product} pharmacyId={pharmacyId} />
       </View>
       <View style={styles.priceRow}>

@@ -1,24 +1,16 @@
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import LoadingRegion from '../../components/view/LoadingRegion';
 import Skeleton from '../../components/view/Skeleton';
 import { spacing } from '../../styles/layout';
 
 export default function SectionSkeleton() {
-  const { t } = useTranslation();
-
   return (
-    <View
-      accessible
-      aria-busy
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.lines}
-    >
+    <LoadingRegion style={styles.lines}>
       <Skeleton width="70%" />
       <Skeleton width="45%" />
       <Skeleton />
       <Skeleton width="85%" />
-    </View>
+    </LoadingRegion>
   );
 }
 

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import FavoriteMark from '../../components/pharmacy/FavoriteMark';
 import StockBadge from '../../components/pharmacy/StockBadge';
 import StockTimestamp from '../../components/pharmacy/StockTimestamp';
 import Price from '../../components/product/Price';
 import AppPressable from '../../components/view/AppPressable';
 import AppText from '../../components/view/AppText';
-import Icon from '../../components/view/Icon';
 import useOpeningStatus from '../../hooks/useOpeningStatus';
 import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/layout';
@@ -17,7 +16,6 @@ const HEART_SIZE = 16;
 export default function StockOfferRow({
   offer: { pharmacy, stock, isFavorite },
 }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const openingStatus = useOpeningStatus(pharmacy);
   const distance =
@@ -38,11 +36,7 @@ export default function StockOfferRow({
           <AppText weight="bold" style={styles.address}>
             {pharmacy.address}
           </AppText>
-          {isFavorite && (
-            <View role="img" aria-label={t('pharmacies.favorite.badge')}>
-              <Icon name="heart" size={HEART_SIZE} color="accentText" />
-            </View>
-          )}
+          {isFavorite && <FavoriteMark size={HEART_SIZE} />}
         </View>
         <Price variant="subtitle" priceKopecks={stock.finalPriceKopecks} />
       </View>

@@ -1,10 +1,10 @@
 import { LANGUAGES } from '@calendula/domain/schemas/users.js';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import RadioRow from '../../components/form/RadioRow';
 import BottomSheet from '../../components/modals/BottomSheet';
 import ListRow from '../../components/view/ListRow';
+import useSheet from '../../hooks/useSheet';
 import {
   languageChanged,
   selectLanguage,
@@ -14,11 +14,11 @@ export default function LanguageRow() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const currentLanguage = useSelector(selectLanguage);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { sheetProps, openSheet, closeSheet } = useSheet();
 
   function changeLanguage(language) {
     dispatch(languageChanged(language));
-    setIsSheetVisible(false);
+    closeSheet();
   }
 
   return (
@@ -27,13 +27,9 @@ export default function LanguageRow() {
         icon="translate"
         title={t('common.language.label')}
         subtitle={t(`common.language.${currentLanguage}`)}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={openSheet}
       />
-      <BottomSheet
-        isVisible={isSheetVisible}
-        title={t('common.language.label')}
-        onClose={() => setIsSheetVisible(false)}
-      >
+      <BottomSheet {...sheetProps} title={t('common.language.label')}>
         {LANGUAGES.map(language => (
           <RadioRow
             key={language}

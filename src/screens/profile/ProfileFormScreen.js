@@ -15,7 +15,7 @@ export default function ProfileFormScreen({ navigation }) {
   const [isSaved, setIsSaved] = useState(false);
   const { form, isSaving } = useContactForm(() => setIsSaved(true));
 
-  // An effect, so that the screen leaves only after the render that lifts its guard.
+  // Navigates after the render in which `hasChanges` becomes false.
   useEffect(() => {
     if (isSaved) {
       navigation.goBack();
@@ -48,10 +48,7 @@ export default function ProfileFormScreen({ navigation }) {
       </ScreenScrollView>
       <DiscardChangesSheet
         hasChanges={form.dirty && !isSaved}
-        title={t('addresses.form.discardTitle')}
         message={t('profile.contact.discardMessage')}
-        confirmLabel={t('addresses.form.discard')}
-        cancelLabel={t('addresses.form.keepEditing')}
       />
     </Screen>
   );

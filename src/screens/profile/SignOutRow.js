@@ -1,8 +1,8 @@
-import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import ConfirmSheet from '../../components/modals/ConfirmSheet';
 import ListRow from '../../components/view/ListRow';
+import useSheet from '../../hooks/useSheet';
 import { selectIsOffline } from '../../redux/slices/networkSlice';
 import { signOut } from '../../redux/thunks/sessionThunks';
 
@@ -10,14 +10,7 @@ export default function SignOutRow() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isOffline = useSelector(selectIsOffline);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const isConfirmedRef = useRef(false);
-
-  // Sign-out unmounts the screen, so it waits until the sheet has closed.
-  function handleConfirm() {
-    isConfirmedRef.current = true;
-    setIsConfirming(false);
-  }
+  const { sheetProps, openSheet, closeAndRun } = useSheet();
 
   return (
     <>
@@ -26,10 +19,10 @@ export default function SignOutRow() {
         tone="neutral"
         title={t('profile.signOut.action')}
         hasChevron={false}
-        onPress={() => setIsConfirming(true)}
+        onPress={openSheet}
       />
       <ConfirmSheet
-        isVisible={isConfirming}
+        {...sheetProps}
         title={t('profile.signOut.title')}
         message={t(
           isOffline
@@ -37,9 +30,7 @@ export default function SignOutRow() {
             : 'profile.signOut.message',
         )}
         confirmLabel={t('profile.signOut.confirm')}
-        onConfirm={handleConfirm}
-        onClose={() => setIsConfirming(false)}
-        onHidden={() => isConfirmedRef.current && dispatch(signOut())}
+        onConfirm={() => closeAndRun(() => dispatch(signOut()))}
       />
     </>
   );

@@ -1,35 +1,33 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import useDeviceStatus from '../../hooks/useDeviceStatus';
+import useIsScreenVisible from '../../hooks/useIsScreenVisible';
 import useServices from '../../hooks/useServices';
 
-/** Requests the camera permission. `status` is `pending`, `granted`, `denied` or `failed`. */
+/** Requests the camera permission. `status` is that permission's, or `failed` after a camera error. */
 export default function useCameraAccess() {
-  const { camera, appState } = useServices();
-  const isFocused = useIsFocused();
-  const [isAppActive, setIsAppActive] = useState(true);
-  const [status, setStatus] = useState('pending');
+  const { camera } = useServices();
+  const isVisible = useIsScreenVisible();
+  const [permissionStatus, refreshPermissionStatus] = useDeviceStatus(
+    camera.getPermissionStatus,
+  );
+  const [errorStatus, setErrorStatus] = useState(null);
 
   useEffect(() => {
-    function applyPermission(permissionStatus) {
-      setStatus(permissionStatus === 'granted' ? 'granted' : 'denied');
+    camera.requestPermission().then(refreshPermissionStatus);
+  }, [camera, refreshPermissionStatus]);
+
+  // Another app may have released the camera, or the permission may have been granted.
+  useEffect(() => {
+    if (isVisible) {
+      setErrorStatus(null);
     }
-
-    camera.requestPermission().then(applyPermission);
-
-    // The permission may have changed in the system settings.
-    return appState.subscribe(isActive => {
-      setIsAppActive(isActive);
-      if (isActive) {
-        camera.getPermissionStatus().then(applyPermission);
-      }
-    });
-  }, [camera, appState]);
+  }, [isVisible]);
 
   return {
-    status,
-    isVisible: isFocused && isAppActive,
+    status: errorStatus ?? permissionStatus,
+    isVisible,
     handleError: error =>
-      setStatus(error.code === 'PERMISSION_DENIED' ? 'denied' : 'failed'),
-    restartCamera: () => setStatus('granted'),
+      setErrorStatus(error.code === 'PERMISSION_DENIED' ? 'denied' : 'failed'),
+    restartCamera: () => setErrorStatus(null),
   };
 }

@@ -113,6 +113,7 @@ test.each([
 
     await pressButton('Назад');
     await pressButton(buttonName);
+    await waitFor(() => expect(screen.queryByText(buttonName)).toBeNull());
 
     expect(app.getRoute().name).toBe(expectedRouteName);
   },

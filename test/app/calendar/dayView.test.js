@@ -134,6 +134,18 @@ test('opens a day from the month sheet', async () => {
   ).toBeOnTheScreen();
 });
 
+test('opens a day of the next month from the month sheet', async () => {
+  await renderCalendar({ courses: [buildCourse({ days: 30 })] });
+
+  await pressButton('Январь, Выбрать день');
+  await pressButton('Следующий месяц');
+  await pressButton('пятница, 5 февраля, есть приёмы');
+
+  expect(
+    await screen.findByRole('heading', { name: '5 февраля' }),
+  ).toBeOnTheScreen();
+});
+
 test('a pressed reminder shows today instead of the selected day', async () => {
   const app = await renderCalendar();
   const { notifications } = app.services;

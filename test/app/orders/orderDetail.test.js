@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { routeRequested } from '../../../src/redux/slices/navigationSlice';
 import { renderApp } from '../support/renderApp';
 import { renderOrder } from '../support/renderOrdering';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -117,4 +118,23 @@ test('names the product of a repeated order that is no longer sold', async () =>
   expect(
     await screen.findByText('Больше не продаётся: Линекс'),
   ).toBeOnTheScreen();
+});
+
+test("another order's notification closes the cancellation sheet", async () => {
+  const fixture = await createOrderFixture('placed');
+  const otherOrder = await server.createTestOrder(fixture);
+  const app = await renderOrder(server, fixture);
+  await pressButton('Отменить заказ');
+  await screen.findByText('Да, отменить');
+
+  app.dispatch(
+    routeRequested({ name: 'OrderDetail', params: { orderId: otherOrder.id } }),
+  );
+
+  await waitFor(() =>
+    expect(
+      screen.queryByText('Да, отменить', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen(),
+  );
+  expect(app.getRoute().params).toEqual({ orderId: otherOrder.id });
 });

@@ -2,12 +2,12 @@ import { formatDayMonth } from '@calendula/domain/client/formatDate.js';
 import { formatInteger, formatKopecks } from '@calendula/domain/money.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/view/AppText';
-import Badge from '../../components/view/Badge';
-import Button from '../../components/view/Button';
-import Icon from '../../components/view/Icon';
 import { colors } from '../../styles/colors';
 import { radii, spacing } from '../../styles/layout';
+import AppText from '../view/AppText';
+import Badge from '../view/Badge';
+import Button from '../view/Button';
+import Icon from '../view/Icon';
 
 function formatDiscount({ discountType, value }) {
   return discountType === 'percent'

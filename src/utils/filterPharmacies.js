@@ -1,5 +1,5 @@
 import { isOpenAt } from '@calendula/domain/openingHours.js';
-import { normalizePlaceName } from '../../utils/normalizePlaceName';
+import { normalizePlaceName } from './normalizePlaceName';
 
 export const NO_FILTERS = {
   text: '',
