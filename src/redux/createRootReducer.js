@@ -14,7 +14,6 @@ import {
 import recentSearchesReducer from './slices/recentSearchesSlice';
 import sessionReducer, { signedOut } from './slices/sessionSlice';
 import settingsReducer from './slices/settingsSlice';
-import { createChunkedStorage } from './storage/createChunkedStorage';
 import { persistSlice } from './storage/persistSlice';
 
 // Each write serializes the whole slice, which is too slow to follow every search request.
@@ -62,7 +61,7 @@ export function createRootReducer(storage, onStorageError) {
     persistSlice(REDUCERS[key], {
       ...options,
       key,
-      storage: createChunkedStorage(storage),
+      storage,
       writeFailHandler: onStorageError,
     }),
   ]);

@@ -16,6 +16,8 @@ import {
 } from './slices/networkSlice';
 import { selectIsSignedIn, signedOut } from './slices/sessionSlice';
 import { selectLanguage } from './slices/settingsSlice';
+import { createChunkedStorage } from './storage/createChunkedStorage';
+import { createGuardedStorage } from './storage/createGuardedStorage';
 
 // Redux Toolkit's development checks would walk every cached response on every action.
 const STATE_CHECK_OPTIONS = {
@@ -58,8 +60,16 @@ export function createStore(services) {
   const listenerMiddleware = createListenerMiddleware({ extra });
   startListeners(listenerMiddleware.startListening);
 
+  const sliceStorage = createGuardedStorage(
+    createChunkedStorage(services.keyValueStorage),
+  );
+  listenerMiddleware.startListening({
+    actionCreator: signedOut,
+    effect: () => sliceStorage.discardUnreadValues().catch(showStorageError),
+  });
+
   const store = configureStore({
-    reducer: createRootReducer(services.keyValueStorage, showStorageError),
+    reducer: createRootReducer(sliceStorage, showStorageError),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: extra },

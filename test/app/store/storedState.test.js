@@ -146,6 +146,41 @@ test('keeps the tokens when key-value storage cannot be read', async () => {
   expect(await restartedApp.services.tokenStorage.readTokens()).not.toBeNull();
 });
 
+async function restartWithUnreadableCart(app) {
+  const { keyValueStorage } = app.services;
+  const { getItem } = keyValueStorage;
+  // redux-persist logs the failure.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const readSpy = jest
+    .spyOn(keyValueStorage, 'getItem')
+    .mockImplementation(key =>
+      key === 'persist:cart'
+        ? Promise.reject(new Error('I/O error'))
+        : getItem(key),
+    );
+
+  const restartedApp = await app.restart();
+  readSpy.mockRestore();
+  return restartedApp;
+}
+
+test('restores a cart that the previous start failed to read', async () => {
+  const app = await restartWithUnreadableCart(await startWithCart());
+
+  const restartedApp = await app.restart();
+
+  expect(restartedApp.select(selectCartLineCount)).toBe(1);
+});
+
+test('sign-out discards a cart that the app failed to read', async () => {
+  const app = await restartWithUnreadableCart(await startWithCart());
+  await app.dispatch(signOut());
+
+  const restartedApp = await app.restart();
+
+  expect(restartedApp.select(selectCartLineCount)).toBe(0);
+});
+
 test('reads the keychain again after a failed read', async () => {
   const app = await startWithCart();
   jest
