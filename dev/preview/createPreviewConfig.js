@@ -42,6 +42,7 @@ const APP_LIBRARIES = [
   'react-dom/client',
   'react-i18next',
   'react-native',
+  'react-native-calendars',
   'react-native-gesture-handler',
   'react-native-modal',
   'react-native-reanimated',

@@ -1,84 +1,77 @@
-import { capitalizeText } from '@calendula/domain/capitalizeText.js';
 import { DATE_FORMAT } from '@calendula/domain/moscowTime.js';
-import { WEEKDAYS } from '@calendula/domain/openingHours.js';
 import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/view/AppText';
-import IconButton from '../../components/view/IconButton';
+import { StyleSheet } from 'react-native';
+import { Calendar, LocaleConfig } from 'react-native-calendars';
+import Icon from '../../components/view/Icon';
+import { colors } from '../../styles/colors';
 import { spacing } from '../../styles/layout';
-import { MAX_COMPACT_FONT_SCALE } from '../../styles/typography';
-import DayButton from './DayButton';
+import { typography } from '../../styles/typography';
+import MonthDay from './MonthDay';
 import { describeDays } from './describeDays';
 
+const MONDAY = 1;
+const THEME = {
+  calendarBackground: colors.surface,
+  weekVerticalMargin: spacing.xxs,
+  textSectionTitleColor: colors.textSecondary,
+  textDayHeaderFontFamily: typography.caption.fontFamily,
+  textDayHeaderFontSize: typography.caption.fontSize,
+  'stylesheet.calendar.header': {
+    monthText: {
+      ...typography.subtitle,
+      color: colors.text,
+      textTransform: 'capitalize',
+    },
+  },
+};
+
+// The library takes its names from a global, not from a prop.
+function applyLocale(language) {
+  LocaleConfig.locales[language] = {
+    monthNames: moment.months(),
+    monthNamesShort: moment.monthsShort(),
+    dayNames: moment.weekdays(),
+    dayNamesShort: moment.weekdaysShort(),
+  };
+  LocaleConfig.defaultLocale = language;
+}
+
+function renderArrow(direction) {
+  return <Icon name={`chevron-${direction}`} />;
+}
+
 export default function MonthView({ view, onSelect }) {
-  const { t } = useTranslation();
-  const [monthOffset, setMonthOffset] = useState(0);
-  const [initialDate] = useState(view.selectedDate);
-  const month = moment(initialDate).startOf('month').add(monthOffset, 'months');
+  const { i18n } = useTranslation();
+  const [visibleDate, setVisibleDate] = useState(view.selectedDate);
+  const month = moment(visibleDate).startOf('month');
   const days = describeDays(
     view,
     month.format(DATE_FORMAT),
     month.daysInMonth(),
   );
 
+  applyLocale(i18n.language);
+
   return (
-    <View style={styles.month}>
-      <View style={styles.header}>
-        <IconButton
-          icon="chevron-left"
-          label={t('calendar.previousMonth')}
-          onPress={() => setMonthOffset(monthOffset - 1)}
-        />
-        <AppText aria-live="polite" variant="subtitle">
-          {capitalizeText(month.format('MMMM YYYY'))}
-        </AppText>
-        <IconButton
-          icon="chevron-right"
-          label={t('calendar.nextMonth')}
-          onPress={() => setMonthOffset(monthOffset + 1)}
-        />
-      </View>
-      <View aria-hidden style={styles.grid}>
-        {WEEKDAYS.map(weekday => (
-          <AppText
-            key={weekday}
-            variant="caption"
-            color="textSecondary"
-            align="center"
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            style={styles.cell}
-          >
-            {t(`pharmacies.shortWeekdays.${weekday}`)}
-          </AppText>
-        ))}
-      </View>
-      <View style={styles.grid}>
-        {WEEKDAYS.filter(weekday => weekday < month.isoWeekday()).map(
-          weekday => (
-            <View key={weekday} style={styles.cell} />
-          ),
-        )}
-        {days.map(day => (
-          <View key={day.date} style={styles.cell}>
-            <DayButton {...day} onPress={() => onSelect(day.date)} />
-          </View>
-        ))}
-      </View>
-    </View>
+    <Calendar
+      enableSwipeMonths
+      hideExtraDays
+      initialDate={view.selectedDate}
+      firstDay={MONDAY}
+      markedDates={Object.fromEntries(days.map(day => [day.date, day]))}
+      dayComponent={MonthDay}
+      renderArrow={renderArrow}
+      theme={THEME}
+      style={styles.calendar}
+      onDayPress={({ dateString }) => onSelect(dateString)}
+      onMonthChange={({ dateString }) => setVisibleDate(dateString)}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   // Seven touch targets need the whole width of a small phone.
-  month: { gap: spacing.xs, marginHorizontal: -spacing.md },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xxs },
-  // Just under a seventh, so that a rounding error cannot wrap Sunday to the next row.
-  cell: { alignItems: 'center', width: '14.28%' },
+  calendar: { marginHorizontal: -spacing.lg },
 });

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { doseRemindersToggled } from '../../../src/redux/slices/settingsSlice';
 import { selectCartQty } from '../../../src/redux/slices/cartSlice';
 import { buildCourse } from '../../support/calendarData';
@@ -138,7 +138,9 @@ test('opens a day of the next month from the month sheet', async () => {
   await renderCalendar({ courses: [buildCourse({ days: 30 })] });
 
   await pressButton('Январь, Выбрать день');
-  await pressButton('Следующий месяц');
+  fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
   await pressButton('пятница, 5 февраля, есть приёмы');
 
   expect(
