@@ -7,6 +7,9 @@ const SERVER_ENTRY_PATH = fileURLToPath(
   new URL('../server/bin/server.js', import.meta.url),
 );
 
+// As in `npm run server`.
+const HEAP_LIMIT_OPTION = '--max-old-space-size=512';
+
 function readListeningUrl(child) {
   const logLines = createInterface({ input: child.stdout });
 
@@ -31,10 +34,14 @@ export async function startServerProcess(
   environment,
   { entryPath = SERVER_ENTRY_PATH, nodeOptions = [] } = {},
 ) {
-  const child = spawn(process.execPath, [...nodeOptions, entryPath], {
-    env: { ...process.env, ...environment },
-    stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
-  });
+  const child = spawn(
+    process.execPath,
+    [HEAP_LIMIT_OPTION, ...nodeOptions, entryPath],
+    {
+      env: { ...process.env, ...environment },
+      stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+    },
+  );
   const exit = once(child, 'exit');
 
   return {

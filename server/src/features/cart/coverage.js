@@ -16,9 +16,10 @@ export async function listCartCoverage(
   return pharmacies
     .map(({ pharmacyId, quantities, totalKopecks }) => {
       const missingLines = lines
-        .map(line => ({
-          ...line,
-          availableQty: quantities[line.productId] ?? 0,
+        .map(({ productId, qty }) => ({
+          productId,
+          qty,
+          availableQty: quantities[productId] ?? 0,
         }))
         .filter(hasInsufficientStock);
 

@@ -44,22 +44,26 @@ export function listCartAvailability(
        FROM unnest($1::integer[], $2::integer[]) AS requested (product_id, qty)
        JOIN products ON products.id = requested.product_id AND products.active
        LEFT JOIN find_promo_price(products.id, $3, $5) AS promo ON true
-     )
-     SELECT pharmacies.id::text AS "pharmacyId", availability.quantities,
-            availability.total_kopecks AS "totalKopecks"
-     FROM pharmacies,
-     LATERAL (
-       SELECT coalesce(json_object_agg(line.product_id, stock.qty), '{}') AS quantities,
-              coalesce(sum(
+     ), candidates AS (
+       SELECT id FROM pharmacies WHERE active AND (delivery_hub OR NOT $6)
+     ), availability AS (
+       SELECT pharmacy_id,
+              json_object_agg(product_id, stock.qty) AS quantities,
+              sum(
                 least(line.qty, stock.qty)
                 * calculate_line_price(stock.price_kopecks, $4, line.promo_price_kopecks)
-              ), 0)::bigint AS total_kopecks
+              )::bigint AS total_kopecks
        FROM line
        JOIN available_stock AS stock USING (product_id)
-       WHERE stock.pharmacy_id = pharmacies.id
-     ) AS availability
-     WHERE pharmacies.active AND (delivery_hub OR NOT $6)
-     ORDER BY pharmacies.id`,
+       WHERE pharmacy_id IN (SELECT id FROM candidates)
+       GROUP BY pharmacy_id
+     )
+     SELECT id::text AS "pharmacyId",
+            coalesce(quantities, '{}') AS quantities,
+            coalesce(total_kopecks, 0) AS "totalKopecks"
+     FROM candidates
+     LEFT JOIN availability ON pharmacy_id = candidates.id
+     ORDER BY candidates.id`,
     [...toPricingParameters(pricing), isDeliveryHubOnly],
   );
 }
