@@ -75,11 +75,17 @@ export async function startEnvironment({
     plugins: [createPanelPlugin({ server, mailbox, testLogins })],
   });
 
-  async function close() {
+  async function closeEnvironment() {
     await preview.close();
     await server.close();
     await mailbox.close();
   }
 
-  return { server, mailbox, previewUrl: preview.url, testLogins, close };
+  return {
+    server,
+    mailbox,
+    previewUrl: preview.url,
+    testLogins,
+    close: closeEnvironment,
+  };
 }

@@ -8,7 +8,7 @@ import { createApiClient } from '../createApiClient.js';
 import { ANNA } from '../sampleData/testLogins.js';
 import { createTranslator } from './createTranslator.js';
 import { fetchProduct } from './sceneData.js';
-import { press } from './steps.js';
+import { pressControl } from './steps.js';
 
 async function createSession(server, { email }, language) {
   const { user, accessToken, refreshToken } = await openSession(
@@ -49,7 +49,7 @@ export async function openScene(page, scene, { app, language }) {
   }
   if (scene.route === 'Onboarding') {
     await page.goto(previewUrl);
-    await press(`common.language.${language}`)(context);
+    await pressControl(`common.language.${language}`)(context);
     return context;
   }
 

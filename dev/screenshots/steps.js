@@ -1,6 +1,6 @@
 // Each function returns a step: a function of the scene's context. `key` is a translation key.
 
-export function press(key, values) {
+export function pressControl(key, values) {
   return ({ page, t }) => {
     const name = t(key, values);
 
@@ -13,7 +13,7 @@ export function press(key, values) {
   };
 }
 
-export function fill(key, text) {
+export function fillField(key, text) {
   return ({ page, t }) =>
     page
       .getByLabel(t(key))

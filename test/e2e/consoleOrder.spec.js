@@ -118,14 +118,12 @@ test('ignores a click that lands as the button changes to the next step', async 
   openOrder,
 }) => {
   const { page, order } = await openOrder(await createPickupFixture(server));
-  await page
-    .getByRole('button', { name: 'Начать сборку' })
-    .evaluate(button =>
-      new MutationObserver(() => button.click()).observe(button, {
-        characterData: true,
-        subtree: true,
-      }),
-    );
+  await page.getByRole('button', { name: 'Начать сборку' }).evaluate(button =>
+    new MutationObserver(() => button.click()).observe(button, {
+      characterData: true,
+      subtree: true,
+    }),
+  );
 
   await clickButton(page, 'Начать сборку');
 

@@ -1,7 +1,7 @@
 import { ANNA } from '../../sampleData/testLogins.js';
 import { createDataStates } from '../createDataStates.js';
 import { NEW_CUSTOMER } from '../sceneData.js';
-import { press } from '../steps.js';
+import { pressControl } from '../steps.js';
 
 const addresses = { route: 'Addresses' };
 
@@ -12,13 +12,15 @@ export default [
   {
     name: 'addresses-delete-sheet',
     ...addresses,
-    steps: [press('addresses.deleteAddress', { line: ANNA.address.line })],
+    steps: [
+      pressControl('addresses.deleteAddress', { line: ANNA.address.line }),
+    ],
   },
   ...createDataStates('addresses', addresses),
   { name: 'address-form', route: 'AddressForm' },
   {
     name: 'address-form-invalid',
     route: 'AddressForm',
-    steps: [press('addresses.form.save')],
+    steps: [pressControl('addresses.form.save')],
   },
 ];

@@ -1,6 +1,6 @@
 import { createDataStates } from '../createDataStates.js';
 import { fetchProduct, LONG_NAME_PRODUCT } from '../sceneData.js';
-import { fill, press } from '../steps.js';
+import { fillField, pressControl } from '../steps.js';
 
 const calendar = { route: 'Calendar' };
 const courseForm = { route: 'CourseForm' };
@@ -27,22 +27,25 @@ export default [
   {
     name: 'course-form-edit',
     ...calendar,
-    steps: [press('calendar.courses.edit')],
+    steps: [pressControl('calendar.courses.edit')],
     scrollScreens: 1,
   },
   {
     name: 'course-form-delete-sheet',
     ...calendar,
-    steps: [press('calendar.courses.edit'), press('calendar.form.delete')],
+    steps: [
+      pressControl('calendar.courses.edit'),
+      pressControl('calendar.form.delete'),
+    ],
   },
   {
     name: 'course-form-invalid',
     ...courseForm,
-    steps: [press('calendar.form.save')],
+    steps: [pressControl('calendar.form.save')],
   },
   {
     name: 'course-form-discard-sheet',
     ...courseForm,
-    steps: [fill('calendar.form.dose', '1'), press('common.back')],
+    steps: [fillField('calendar.form.dose', '1'), pressControl('common.back')],
   },
 ];

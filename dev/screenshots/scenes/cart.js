@@ -1,21 +1,21 @@
 import { ANNA, DOCTOR } from '../../sampleData/testLogins.js';
 import { createDataStates } from '../createDataStates.js';
 import { LONG_NAME_PRODUCT, POPULAR_PRODUCT } from '../sceneData.js';
-import { fill, press } from '../steps.js';
+import { fillField, pressControl } from '../steps.js';
 
 const cart = { route: 'Cart', cart: { [POPULAR_PRODUCT]: 2, Аквадетрим: 2 } };
 const insufficientCart = {
   route: 'Cart',
   cart: { [POPULAR_PRODUCT]: 2, Аквадетрим: 3 },
 };
-const selectDelivery = press('cart.types.delivery');
-const checkOut = press('cart.checkOut');
+const selectDelivery = pressControl('cart.types.delivery');
+const checkOut = pressControl('cart.checkOut');
 
 function applyCoupon(code) {
   return [
-    press('cart.coupon.add'),
-    fill('cart.coupon.code', code),
-    press('cart.coupon.apply'),
+    pressControl('cart.coupon.add'),
+    fillField('cart.coupon.code', code),
+    pressControl('cart.coupon.apply'),
   ];
 }
 
@@ -57,20 +57,24 @@ export default [
   {
     name: 'cart-slot-sheet',
     ...cart,
-    steps: [selectDelivery, press('cart.slot.earliest')],
+    steps: [selectDelivery, pressControl('cart.slot.earliest')],
   },
   {
     name: 'cart-analogue-sheet',
     ...insufficientCart,
-    steps: [press('cart.line.chooseAnalogue')],
+    steps: [pressControl('cart.line.chooseAnalogue')],
   },
   { name: 'cart-coupon-invalid', ...cart, steps: applyCoupon('ЛЕТО') },
   {
     name: 'cart-bonus-sheet',
     ...cart,
-    steps: [enableBonuses, press('cart.bonuses.change')],
+    steps: [enableBonuses, pressControl('cart.bonuses.change')],
   },
-  { name: 'cart-clear-sheet', ...cart, steps: [press('cart.clear.action')] },
+  {
+    name: 'cart-clear-sheet',
+    ...cart,
+    steps: [pressControl('cart.clear.action')],
+  },
   {
     name: 'cart-pharmacy-choice',
     ...insufficientCart,

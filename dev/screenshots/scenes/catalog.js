@@ -1,13 +1,13 @@
 import { createDataStates } from '../createDataStates.js';
 import { LONG_NAME_PRODUCT, POPULAR_PRODUCT } from '../sceneData.js';
-import { fill, press } from '../steps.js';
+import { fillField, pressControl } from '../steps.js';
 
 const catalog = { route: 'CatalogTab' };
 
 function createSearchScene(query, ...steps) {
   return {
     route: 'Search',
-    steps: [fill('common.search.label', query), ...steps],
+    steps: [fillField('common.search.label', query), ...steps],
   };
 }
 
@@ -31,19 +31,22 @@ export default [
   { name: 'search-long-name', ...createSearchScene(LONG_NAME_PRODUCT) },
   {
     name: 'search-filters',
-    ...createSearchScene('ибупрофен', press('common.search.filters')),
+    ...createSearchScene('ибупрофен', pressControl('common.search.filters')),
   },
   {
     name: 'search-categories',
-    ...createSearchScene('ибупрофен', press('catalog.filters.category')),
+    ...createSearchScene('ибупрофен', pressControl('catalog.filters.category')),
   },
   {
     name: 'search-sort',
-    ...createSearchScene('ибупрофен', press('catalog.sort.title')),
+    ...createSearchScene('ибупрофен', pressControl('catalog.sort.title')),
   },
   {
     name: 'search-favorite',
-    ...createSearchScene('ибупрофен', press('catalog.filters.atFavorite')),
+    ...createSearchScene(
+      'ибупрофен',
+      pressControl('catalog.filters.atFavorite'),
+    ),
     login: null,
   },
   ...createDataStates('search', createSearchScene('ибупрофен')),

@@ -1,6 +1,6 @@
 import { createDataStates } from '../createDataStates.js';
 import { fetchProduct, LONG_NAME_PRODUCT, NEW_CUSTOMER } from '../sceneData.js';
-import { fill, goOffline, press } from '../steps.js';
+import { fillField, goOffline, pressControl } from '../steps.js';
 
 const chat = { route: 'Chat' };
 
@@ -13,8 +13,8 @@ export default [
     ...chat,
     steps: [
       goOffline(),
-      fill('chat.composer.label', 'Его принимать до еды или после?'),
-      press('chat.composer.send'),
+      fillField('chat.composer.label', 'Его принимать до еды или после?'),
+      pressControl('chat.composer.send'),
     ],
   },
   {
@@ -27,8 +27,8 @@ export default [
   {
     name: 'chat-attach-sheet',
     ...chat,
-    steps: [press('chat.composer.attachPhoto')],
+    steps: [pressControl('chat.composer.attachPhoto')],
   },
-  { name: 'chat-photo', ...chat, steps: [press('chat.photo.open')] },
+  { name: 'chat-photo', ...chat, steps: [pressControl('chat.photo.open')] },
   ...createDataStates('chat', chat),
 ];

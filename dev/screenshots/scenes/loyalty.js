@@ -1,6 +1,6 @@
 import { createDataStates } from '../createDataStates.js';
 import { NEW_CUSTOMER } from '../sceneData.js';
-import { press } from '../steps.js';
+import { pressControl } from '../steps.js';
 
 const loyalty = { route: 'LoyaltyTab' };
 const history = { route: 'BonusHistory' };
@@ -13,7 +13,7 @@ export default [
   {
     name: 'loyalty-rules-sheet',
     ...loyalty,
-    steps: [press('loyalty.rules.title')],
+    steps: [pressControl('loyalty.rules.title')],
   },
   { name: 'loyalty-barcode', route: 'CardBarcode' },
   ...createDataStates('loyalty', loyalty),

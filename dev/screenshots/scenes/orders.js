@@ -2,7 +2,7 @@ import { OTHER_CUSTOMERS } from '../../sampleData/sampleOrders.js';
 import { DOCTOR } from '../../sampleData/testLogins.js';
 import { createDataStates } from '../createDataStates.js';
 import { NEW_CUSTOMER, selectOrder } from '../sceneData.js';
-import { press } from '../steps.js';
+import { pressControl } from '../steps.js';
 
 const orders = { route: 'Orders' };
 const readyOrder = { route: 'OrderDetail', params: selectOrder('ready') };
@@ -17,7 +17,7 @@ export default [
     route: 'Checkout',
     login: DOCTOR,
     cart: { Лидокаин: 2 },
-    steps: [press('checkout.confirm')],
+    steps: [pressControl('checkout.confirm')],
   },
   { name: 'order-ready', ...readyOrder },
   { name: 'order-ready-scrolled', ...readyOrder, scrollScreens: 1 },
@@ -42,7 +42,7 @@ export default [
     route: 'OrderDetail',
     params: selectOrder('assembling'),
     login: DOCTOR,
-    steps: [press('orders.cancel.action')],
+    steps: [pressControl('orders.cancel.action')],
   },
   ...createDataStates('order', readyOrder),
 ];

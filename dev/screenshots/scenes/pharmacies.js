@@ -4,10 +4,13 @@ import {
   POPULAR_PRODUCT,
   selectProduct,
 } from '../sceneData.js';
-import { fill, press } from '../steps.js';
+import { fillField, pressControl } from '../steps.js';
 
 const pharmacies = { route: 'PharmaciesTab' };
-const pharmacyList = { ...pharmacies, steps: [press('pharmacies.views.list')] };
+const pharmacyList = {
+  ...pharmacies,
+  steps: [pressControl('pharmacies.views.list')],
+};
 const pharmacy = {
   route: 'Pharmacy',
   params: ({ customer }) => ({ pharmacyId: customer.favoritePharmacyId }),
@@ -40,7 +43,10 @@ export default [
   {
     name: 'pharmacies-list-empty',
     ...pharmacies,
-    steps: [...pharmacyList.steps, fill('pharmacies.filters.search', 'щщщщщ')],
+    steps: [
+      ...pharmacyList.steps,
+      fillField('pharmacies.filters.search', 'щщщщщ'),
+    ],
   },
   ...createDataStates('pharmacies', pharmacies),
   { name: 'pharmacy', ...pharmacy },

@@ -5,7 +5,7 @@ import {
   POPULAR_PRODUCT,
   selectProduct,
 } from '../sceneData.js';
-import { fill, press } from '../steps.js';
+import { fillField, pressControl } from '../steps.js';
 
 const product = { route: 'Product', params: selectProduct(POPULAR_PRODUCT) };
 const longNameProduct = {
@@ -35,9 +35,9 @@ export default [
     ...product,
     cart: { [POPULAR_PRODUCT]: 2 },
     steps: [
-      press('common.quantity.edit', { qty: 2, name: POPULAR_PRODUCT }),
-      fill('common.quantity.label', ''),
-      press('common.done'),
+      pressControl('common.quantity.edit', { qty: 2, name: POPULAR_PRODUCT }),
+      fillField('common.quantity.label', ''),
+      pressControl('common.done'),
     ],
   },
   {

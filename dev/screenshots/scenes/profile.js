@@ -1,4 +1,4 @@
-import { fill, press } from '../steps.js';
+import { fillField, pressControl } from '../steps.js';
 
 const profile = { route: 'ProfileTab' };
 
@@ -8,19 +8,19 @@ export default [
   {
     name: 'profile-language-sheet',
     ...profile,
-    steps: [press('common.language.label')],
+    steps: [pressControl('common.language.label')],
   },
   {
     name: 'profile-sign-out-sheet',
     ...profile,
-    steps: [press('profile.signOut.action')],
+    steps: [pressControl('profile.signOut.action')],
   },
   {
     name: 'profile-form-invalid',
     route: 'ProfileForm',
     steps: [
-      fill('profile.contact.phone', '123'),
-      press('profile.contact.save'),
+      fillField('profile.contact.phone', '123'),
+      pressControl('profile.contact.save'),
     ],
   },
   {
@@ -33,7 +33,7 @@ export default [
   {
     name: 'profile-deletion-code',
     route: 'DeleteAccount',
-    steps: [press('profile.deletion.requestCode')],
+    steps: [pressControl('profile.deletion.requestCode')],
   },
   { name: 'web-delete-account', serverPath: '/delete-account', login: null },
   { name: 'web-privacy', serverPath: '/privacy', login: null },

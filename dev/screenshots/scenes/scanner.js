@@ -1,12 +1,12 @@
-import { fill, goOffline, press } from '../steps.js';
+import { fillField, goOffline, pressControl } from '../steps.js';
 
 const scanner = { route: 'Scanner' };
 
 function enterBarcode(barcode) {
   return [
-    press('scanner.manual.open'),
-    fill('scanner.manual.label', barcode),
-    press('scanner.manual.submit'),
+    pressControl('scanner.manual.open'),
+    fillField('scanner.manual.label', barcode),
+    pressControl('scanner.manual.submit'),
   ];
 }
 

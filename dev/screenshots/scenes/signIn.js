@@ -1,20 +1,20 @@
-import { fill, press } from '../steps.js';
+import { fillField, pressControl } from '../steps.js';
 
 // The server limits how often one address gets a code, so each scene and language has its own.
 function requestCode(userName) {
   return [
     context =>
-      fill(
+      fillField(
         'signIn.email.label',
         `${userName}.${context.language}@example.com`,
       )(context),
-    press('signIn.email.submit'),
+    pressControl('signIn.email.submit'),
   ];
 }
 
 function enterMailedCode(userName) {
   return context =>
-    fill(
+    fillField(
       'signIn.code.label',
       context.server.mailbox.getLatestCode(
         `${userName}.${context.language}@example.com`,
@@ -30,17 +30,20 @@ export default [
   {
     name: 'sign-in-invalid',
     ...signIn,
-    steps: [fill('signIn.email.label', 'anna@'), press('signIn.email.submit')],
+    steps: [
+      fillField('signIn.email.label', 'anna@'),
+      pressControl('signIn.email.submit'),
+    ],
   },
   {
     name: 'sign-in-code',
     ...signIn,
-    steps: [...requestCode('vera'), fill('signIn.code.label', '7305')],
+    steps: [...requestCode('vera'), fillField('signIn.code.label', '7305')],
   },
   {
     name: 'sign-in-code-invalid',
     ...signIn,
-    steps: [...requestCode('ivan'), fill('signIn.code.label', '000000')],
+    steps: [...requestCode('ivan'), fillField('signIn.code.label', '000000')],
   },
   {
     name: 'sign-in-contact-invalid',
@@ -48,7 +51,7 @@ export default [
     steps: [
       ...requestCode('oleg'),
       enterMailedCode('oleg'),
-      press('signIn.contact.submit'),
+      pressControl('signIn.contact.submit'),
     ],
   },
 ];

@@ -4,7 +4,7 @@ import {
   PROMOTED_PRODUCT_IDS,
 } from './productSql.js';
 
-function listFilterConditions({ add }, { filters, pricing }) {
+function listFilterConditions({ addValue }, { filters, pricing }) {
   const {
     namePrefix,
     productIds,
@@ -16,17 +16,17 @@ function listFilterConditions({ add }, { filters, pricing }) {
   } = filters;
 
   return [
-    namePrefix && `sort_name ^@ ${add(namePrefix, 'text')}`,
-    productIds && `id = ANY(${add(productIds, 'integer[]')})`,
-    categoryIds && `category_id = ANY(${add(categoryIds, 'integer[]')})`,
-    rx !== undefined && `rx = ${add(rx, 'boolean')}`,
+    namePrefix && `sort_name ^@ ${addValue(namePrefix, 'text')}`,
+    productIds && `id = ANY(${addValue(productIds, 'integer[]')})`,
+    categoryIds && `category_id = ANY(${addValue(categoryIds, 'integer[]')})`,
+    rx !== undefined && `rx = ${addValue(rx, 'boolean')}`,
     inStock &&
       (pricing.pharmacyId
         ? `id IN (${PHARMACY_PRODUCT_IDS})`
         : IS_IN_STOCK_ANYWHERE),
     promoted && `id IN (${PROMOTED_PRODUCT_IDS})`,
     promotionId &&
-      `id IN (${PROMOTED_PRODUCT_IDS} AND promotion_id = ${add(promotionId, 'integer')})`,
+      `id IN (${PROMOTED_PRODUCT_IDS} AND promotion_id = ${addValue(promotionId, 'integer')})`,
   ].filter(Boolean);
 }
 
@@ -45,7 +45,7 @@ export function buildMatchConditions(parameters, request) {
 
   const { indexed, allTerms } = request.textQueries;
   const buildTextCondition = query =>
-    `search_vector @@ ${parameters.addHidden(query, 'tsquery')}`;
+    `search_vector @@ ${parameters.addHiddenValue(query, 'tsquery')}`;
   const textCondition = buildTextCondition(allTerms);
   // IS TRUE keeps a condition out of the index scan.
   const rowCondition = `${filterCondition} AND (${textCondition}) IS TRUE`;

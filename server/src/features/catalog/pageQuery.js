@@ -21,8 +21,13 @@ const PAGE_BUILDERS = {
   priceDesc: buildPricePage,
 };
 
-function buildCursorSql({ add }, { cursor = FIRST_PAGE_CURSOR, nameColumn }) {
-  const [sortValue, id] = cursor.split('_').map(value => add(value, 'bigint'));
+function buildCursorSql(
+  { addValue },
+  { cursor = FIRST_PAGE_CURSOR, nameColumn },
+) {
+  const [sortValue, id] = cursor
+    .split('_')
+    .map(value => addValue(value, 'bigint'));
 
   return {
     sortValue,
@@ -36,7 +41,7 @@ function createPageContext({ search, filters, sort, cursor, limit, pricing }) {
   const parameters = createParameters(pricing);
   const textQueries = search && buildTextQueries(search);
   const nameColumn = search && sort === 'relevance' ? 'name_key' : 'sort_name';
-  const addLimit = search ? parameters.addHidden : parameters.add;
+  const addLimit = search ? parameters.addHiddenValue : parameters.addValue;
 
   return {
     sort,

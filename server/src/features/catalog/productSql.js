@@ -18,12 +18,12 @@ export function listPricingValues({ pharmacyId, user, now }) {
 /** Collects the parameters of a statement that is composed from optional parts. */
 export function createParameters(pricing) {
   const values = listPricingValues(pricing);
-  const add = (value, type) => `$${values.push(value)}::${type}`;
+  const addValue = (value, type) => `$${values.push(value)}::${type}`;
 
   return {
     values,
-    add,
-    addHidden: (value, type) => `(SELECT ${add(value, type)})`,
+    addValue,
+    addHiddenValue: (value, type) => `(SELECT ${addValue(value, type)})`,
   };
 }
 

@@ -31,9 +31,9 @@ const IS_NAME_INDEX_SEGMENT = `(
 /** Returns the placeholders of the exact name key, and of the range of keys that have the query's prefix. */
 function addNameKeyParameters({ parameters, textQueries }) {
   return {
-    exactKey: parameters.add(textQueries.exactKey, 'text'),
-    minPrefixKey: parameters.add(textQueries.prefixKey, 'text'),
-    maxPrefixKey: parameters.add(`${textQueries.prefixKey}\uFFFF`, 'text'),
+    exactKey: parameters.addValue(textQueries.exactKey, 'text'),
+    minPrefixKey: parameters.addValue(textQueries.prefixKey, 'text'),
+    maxPrefixKey: parameters.addValue(`${textQueries.prefixKey}\uFFFF`, 'text'),
   };
 }
 
@@ -44,7 +44,7 @@ function buildRankedMatches(
 ) {
   const tsqueryBranches = TSQUERY_RANK_NAMES.map(
     rankName =>
-      `WHEN search_vector @@ ${parameters.add(textQueries[rankName], 'tsquery')} THEN ${MATCH_RANKS[rankName]}`,
+      `WHEN search_vector @@ ${parameters.addValue(textQueries[rankName], 'tsquery')} THEN ${MATCH_RANKS[rankName]}`,
   );
 
   return `

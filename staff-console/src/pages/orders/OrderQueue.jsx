@@ -21,9 +21,11 @@ export default function OrderQueue({ pharmacyId }) {
   const unloadedQuery = queries.find(query => !query.currentData);
 
   if (unloadedQuery) {
-    const refetch = () => queries.forEach(query => query.refetch());
+    const refetchQueries = () => queries.forEach(query => query.refetch());
 
-    return <QueryFallback query={{ ...unloadedQuery, refetch }} />;
+    return (
+      <QueryFallback query={{ ...unloadedQuery, refetch: refetchQueries }} />
+    );
   }
   if (queries.every(query => getPageItems(query.currentData).length === 0)) {
     return (
