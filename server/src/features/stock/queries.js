@@ -2,15 +2,14 @@ import { queryRows } from '../../platform/database.js';
 
 /**
  * Returns the statement that sets on hand and prices from the SQL relation `source`; $1 is the time.
- * It locks rows in (product_id, pharmacy_id) order, to prevent deadlocks. That order also keeps
- * the insertion points of both indexes in the cache.
+ * It locks rows in (pharmacy_id, product_id) order, to prevent deadlocks.
  */
 export function buildStockUpsert(source) {
   return `
     INSERT INTO stock (pharmacy_id, product_id, qty, price_kopecks, updated_at)
     SELECT pharmacy_id, product_id, qty, price_kopecks, $1
     FROM ${source}
-    ORDER BY product_id, pharmacy_id
+    ORDER BY pharmacy_id, product_id
     ON CONFLICT (pharmacy_id, product_id) DO UPDATE
     SET qty = excluded.qty, price_kopecks = excluded.price_kopecks, updated_at = excluded.updated_at`;
 }
