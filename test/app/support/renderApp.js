@@ -15,7 +15,7 @@ async function mountApp(testStore, route) {
   );
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 
-  function navigate(name, params) {
+  function openRoute(name, params) {
     act(() => {
       if (name.endsWith('Tab')) {
         navigationRef.navigate('Tabs', { screen: name, params }, { pop: true });
@@ -26,12 +26,12 @@ async function mountApp(testStore, route) {
   }
 
   if (route) {
-    navigate(route.name, route.params);
+    openRoute(route.name, route.params);
   }
 
   return {
     ...testStore,
-    navigate,
+    navigate: openRoute,
     goBack: () => act(() => navigationRef.goBack()),
     getRoute: () => navigationRef.getCurrentRoute(),
 

@@ -24,7 +24,7 @@ export const FIELD_TAGS = {
   barcode: 'B',
 };
 
-function memoize(compute) {
+function memoizeFunction(compute) {
   const results = new Map();
 
   return function getResult(key, input = key) {
@@ -88,14 +88,14 @@ function hashAnalogueKey(product) {
  * It caches by field value, since a catalog repeats each value many times.
  */
 export function createProductIndexer(categoryPathsById) {
-  const getNameIndex = memoize(indexName);
-  const getIngredientLexemes = memoize(indexIngredient);
-  const getDetailLexemes = memoize(indexDetails);
-  const getCategoryLexemes = memoize(id =>
+  const getNameIndex = memoizeFunction(indexName);
+  const getIngredientLexemes = memoizeFunction(indexIngredient);
+  const getDetailLexemes = memoizeFunction(indexDetails);
+  const getCategoryLexemes = memoizeFunction(id =>
     getDetailLexemes(categoryPathsById.get(id)?.join(' ')),
   );
-  const getPackLexemes = memoize(indexPackSize);
-  const getAnalogueKey = memoize(hashAnalogueKey);
+  const getPackLexemes = memoizeFunction(indexPackSize);
+  const getAnalogueKey = memoizeFunction(hashAnalogueKey);
 
   return function indexProduct(product) {
     const { name, activeIngredient, form, dosage } = product;
